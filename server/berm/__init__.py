@@ -1,0 +1,1 @@
+"""The Berm API server."""
