@@ -1,0 +1,1 @@
+"""Place search and the locality of a position."""

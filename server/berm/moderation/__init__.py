@@ -1,0 +1,1 @@
+"""Approvals, claims and reports."""

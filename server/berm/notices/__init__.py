@@ -1,0 +1,1 @@
+"""Operator notices and the inbox."""

@@ -1,0 +1,8 @@
+"""`python -m berm.openapi` prints the OpenAPI document."""
+
+import json
+
+from berm.main import create_api
+
+if __name__ == "__main__":
+    print(json.dumps(create_api().openapi(), indent=2))

@@ -1,0 +1,1 @@
+"""HTML pages that are opened in a browser."""

@@ -1,0 +1,1 @@
+"""The signed-in account: the /me routes."""

@@ -1,0 +1,1 @@
+"""Tracks and the catalog that phones synchronize."""
