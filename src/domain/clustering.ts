@@ -1,0 +1,120 @@
+import type {CatalogEntry, TrackSummary} from './catalog';
+import type {Coordinates, MapRegion} from './coordinates';
+import {getDistanceKm, RADIANS_PER_DEGREE} from './distance';
+import {MAX_MAP_LAT} from './mapRegion';
+
+/** Markers closer than this, in points, would overlap. */
+const MARKER_SPACING = 52;
+/** Cells beyond each edge, so that a short pan reveals no gap. */
+const MARGIN_CELL_COUNT = 1;
+/** Zooming in does not usefully separate tracks that are closer than this. */
+const SAME_SITE_RADIUS_KM = 0.05;
+
+const {asinh, atan, ceil, floor, hypot, log2, max, min, sinh, tan} = Math;
+
+/** One marker: a single track, or several that are close at this zoom. */
+export interface Cluster {
+  position: Coordinates;
+  tracks: TrackSummary[];
+}
+
+interface Cell {
+  tracks: TrackSummary[];
+  latSum: number;
+  lngSum: number;
+}
+
+/** Returns the Mercator y of `lat`, on the same scale as longitude. */
+function projectLat(lat: number): number {
+  return asinh(tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}
+
+function unprojectLat(y: number): number {
+  return atan(sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}
+
+/**
+ * Groups the tracks in and around `region` by square cells of `cellSize`
+ * degrees. The grid is fixed to the globe, so that panning keeps the groups.
+ */
+function groupByCell(
+  entries: CatalogEntry[],
+  region: MapRegion,
+  cellSize: number,
+): Cell[] {
+  const getRow = (lat: number): number =>
+    floor(projectLat(min(max(lat, -MAX_MAP_LAT), MAX_MAP_LAT)) / cellSize);
+  const firstRow = getRow(region.lat - region.latDelta / 2) - MARGIN_CELL_COUNT;
+  const lastRow = getRow(region.lat + region.latDelta / 2) + MARGIN_CELL_COUNT;
+  const south = unprojectLat(firstRow * cellSize);
+  const north = unprojectLat((lastRow + 1) * cellSize);
+  const firstColumn =
+    floor((region.lng - region.lngDelta / 2) / cellSize) - MARGIN_CELL_COUNT;
+  const west = firstColumn * cellSize;
+  const columnCount =
+    ceil(region.lngDelta / cellSize) + 1 + 2 * MARGIN_CELL_COUNT;
+
+  const cells = new Map<number, Cell>();
+  entries.forEach(({track}) => {
+    const {lat, lng} = track;
+    if (lat < south || lat >= north) {
+      return;
+    }
+    const column = floor(((lng - west + 720) % 360) / cellSize);
+    if (column >= columnCount) {
+      return;
+    }
+    const key = floor(projectLat(lat) / cellSize) * columnCount + column;
+    const cell = cells.get(key);
+    if (cell) {
+      cell.tracks.push(track);
+      cell.latSum += lat;
+      cell.lngSum += lng;
+    } else {
+      cells.set(key, {tracks: [track], latSum: lat, lngSum: lng});
+    }
+  });
+  return [...cells.values()];
+}
+
+/** Merges each cell into a larger one whose marker it would overlap. */
+function mergeCells(cells: Cell[], spacingDegrees: number): Cluster[] {
+  const placed: {cluster: Cluster; y: number}[] = [];
+  cells.sort((first, second) => second.tracks.length - first.tracks.length);
+  for (const {tracks, latSum, lngSum} of cells) {
+    const position = {lat: latSum / tracks.length, lng: lngSum / tracks.length};
+    const y = projectLat(position.lat);
+    const overlapped = placed.find(
+      other =>
+        hypot(other.cluster.position.lng - position.lng, other.y - y) <
+        spacingDegrees,
+    );
+    if (overlapped) {
+      overlapped.cluster.tracks = overlapped.cluster.tracks.concat(tracks);
+    } else {
+      placed.push({cluster: {position, tracks}, y});
+    }
+  }
+  return placed.map(({cluster}) => cluster);
+}
+
+/**
+ * Returns the markers for a map that is `mapWidth` points wide. Their number
+ * depends on the map's size, and not on the number of `entries`.
+ */
+export function clusterTracks(
+  entries: CatalogEntry[],
+  region: MapRegion,
+  mapWidth: number,
+): Cluster[] {
+  const spacingDegrees = (MARKER_SPACING * region.lngDelta) / mapWidth;
+  const cellSize = 360 / 2 ** max(floor(log2(360 / spacingDegrees)), 1);
+  return mergeCells(groupByCell(entries, region, cellSize), spacingDegrees);
+}
+
+/** Tells whether the tracks of `cluster` share one site. */
+export function isSingleSite({position, tracks}: Cluster): boolean {
+  return tracks.every(
+    track => getDistanceKm(position, track) <= SAME_SITE_RADIUS_KM,
+  );
+}
