@@ -18,6 +18,14 @@ class ErrorCode(StrEnum):
     SERVICE_UNAVAILABLE = "service_unavailable"
     INTERNAL_ERROR = "internal_error"
 
+    PHOTO_TOO_LARGE = "photo_too_large"
+    PHOTO_RESOLUTION_TOO_HIGH = "photo_resolution_too_high"
+    UNSUPPORTED_PHOTO = "unsupported_photo"
+    VIDEO_TOO_LARGE = "video_too_large"
+    VIDEO_TOO_LONG = "video_too_long"
+    UNSUPPORTED_VIDEO = "unsupported_video"
+    STORAGE_FULL = "storage_full"
+
     INVALID_CREDENTIALS = "invalid_credentials"
     INVALID_RESET_TOKEN = "invalid_reset_token"
 
