@@ -7,6 +7,7 @@ import limits
 from pydantic import (
     AfterValidator,
     AnyUrl,
+    EmailStr,
     Field,
     HttpUrl,
     PostgresDsn,
@@ -43,6 +44,7 @@ class Settings(DatabaseSettings):
     redis_key_prefix: str = "berm"
     smtp_url: SmtpUrl
     mail_from: str | None = None
+    support_email: EmailStr | None = None
     public_url: HttpUrl
     jwt_secret: SecretStr = Field(min_length=32)
     media_directory: Path

@@ -24,8 +24,8 @@ Berm
 """
 
 
-async def send_reset_mail(context: JobContext, reset_id: UUID) -> None:
-    resources = get_job_resources(context)
+async def send_reset_mail(ctx: JobContext, reset_id: UUID) -> None:
+    resources = get_job_resources(ctx)
     async with resources.database.begin() as session:
         issued = await password_resets.issue_reset_token(session, reset_id)
     if issued is None:
@@ -33,21 +33,21 @@ async def send_reset_mail(context: JobContext, reset_id: UUID) -> None:
     email, token = issued
     link = resources.settings.build_public_url(f"/reset-password?token={token}")
     await send_mail(
-        context, recipient=email, subject=RESET_MAIL_SUBJECT, body=RESET_MAIL_BODY.format(link=link)
+        ctx, recipient=email, subject=RESET_MAIL_SUBJECT, body=RESET_MAIL_BODY.format(link=link)
     )
     async with resources.database.begin() as session:
         await password_resets.mark_reset_sent(session, reset_id)
 
 
-async def sweep_password_resets(context: JobContext) -> None:
-    async with get_job_resources(context).database.begin() as session:
+async def sweep_password_resets(ctx: JobContext) -> None:
+    async with get_job_resources(ctx).database.begin() as session:
         await password_resets.delete_expired_resets(session)
     unsent_ids = select(PasswordReset.id).where(PasswordReset.sent_at.is_(None))
-    await enqueue_pending_jobs(context, password_resets.SEND_RESET_MAIL_JOB, unsent_ids)
+    await enqueue_pending_jobs(ctx, password_resets.SEND_RESET_MAIL_JOB, unsent_ids)
 
 
-async def sweep_idle_sign_ins(context: JobContext) -> None:
-    async with get_job_resources(context).database.begin() as session:
+async def sweep_idle_sign_ins(ctx: JobContext) -> None:
+    async with get_job_resources(ctx).database.begin() as session:
         await delete_idle_sign_ins(session)
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.auth.models import PasswordReset, User
 from berm.auth.passwords import hash_password
 from berm.auth.schemas import ResetPasswordRequest
-from berm.auth.service import replace_password_hash
+from berm.auth.service import enforce_auth_limit, replace_password_hash
 from berm.auth.tokens import create_random_token, hash_token
 from berm.errors import ApiError, ErrorCode
 from berm.resources import Resources
@@ -65,11 +65,15 @@ def select_token_owner(token: str) -> Select[UUID]:
     )
 
 
-async def is_reset_token_valid(session: AsyncSession, token: str) -> bool:
-    return await session.scalar(select_token_owner(token)) is not None
+async def require_valid_token(session: AsyncSession, token: str) -> None:
+    if await session.scalar(select_token_owner(token)) is None:
+        raise InvalidResetTokenError
 
 
-async def reset_password(resources: Resources, request: ResetPasswordRequest) -> None:
+async def reset_password(
+    resources: Resources, request: ResetPasswordRequest, client_address: str
+) -> None:
+    await enforce_auth_limit(resources, "reset", request.token, client_address)
     password_hash = await hash_password(request.password)
     async with resources.database.begin() as session:
         user_id = await session.scalar(select_token_owner(request.token).with_for_update())

@@ -32,5 +32,4 @@ async def request_password_reset(
 async def reset_password(
     body: ResetPasswordRequest, address: ClientAddress, resources: AppResources
 ) -> None:
-    await service.enforce_auth_limit(resources, "reset", body.token, address)
-    await password_resets.reset_password(resources, body)
+    await password_resets.reset_password(resources, body, address)

@@ -40,7 +40,10 @@ async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email.strip().lower()))
 
 
-async def register_user(resources: Resources, request: RegisterRequest) -> tuple[UUID, Tokens]:
+async def register_user(
+    resources: Resources, request: RegisterRequest, client_address: str
+) -> tuple[UUID, Tokens]:
+    await enforce_auth_limit(resources, "registration", request.email, client_address)
     password_hash = await hash_password(request.password)
     async with resources.database.begin() as session:
         user_id = await session.scalar(
@@ -62,7 +65,10 @@ def create_credentials_error() -> UnauthenticatedError:
     return UnauthenticatedError("email or password is wrong.", code=ErrorCode.INVALID_CREDENTIALS)
 
 
-async def verify_credentials(resources: Resources, request: LoginRequest) -> User:
+async def verify_credentials(
+    resources: Resources, request: LoginRequest, client_address: str
+) -> User:
+    await enforce_auth_limit(resources, "sign-in", request.email, client_address)
     async with resources.database.read() as session:
         user = await find_user_by_email(session, request.email)
     is_valid = await verify_password(request.password, user.password_hash if user else None)
@@ -71,8 +77,10 @@ async def verify_credentials(resources: Resources, request: LoginRequest) -> Use
     return user
 
 
-async def sign_in_user(resources: Resources, request: LoginRequest) -> tuple[UUID, Tokens]:
-    user = await verify_credentials(resources, request)
+async def sign_in_user(
+    resources: Resources, request: LoginRequest, client_address: str
+) -> tuple[UUID, Tokens]:
+    user = await verify_credentials(resources, request, client_address)
     async with resources.database.begin() as session:
         # A password change since the verification must not leave this device signed in.
         current_hash = await session.scalar(

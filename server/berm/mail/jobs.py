@@ -13,23 +13,23 @@ from berm.mail.smtp import send_mail
 DELIVERY_PERIOD = timedelta(days=5)
 
 
-async def send_queued_mail(context: JobContext, mail_id: UUID) -> None:
-    database = get_job_resources(context).database
+async def send_queued_mail(ctx: JobContext, mail_id: UUID) -> None:
+    database = get_job_resources(ctx).database
     async with database.read() as session:
         mail = await session.get(QueuedMail, mail_id)
     if mail is None:
         return
-    await send_mail(context, recipient=mail.recipient, subject=mail.subject, body=mail.body)
+    await send_mail(ctx, recipient=mail.recipient, subject=mail.subject, body=mail.body)
     async with database.begin() as session:
         await session.execute(delete(QueuedMail).where(QueuedMail.id == mail_id))
 
 
-async def sweep_queued_mails(context: JobContext) -> None:
-    async with get_job_resources(context).database.begin() as session:
+async def sweep_queued_mails(ctx: JobContext) -> None:
+    async with get_job_resources(ctx).database.begin() as session:
         await session.execute(
             delete(QueuedMail).where(QueuedMail.created_at < func.now() - DELIVERY_PERIOD)
         )
-    await enqueue_pending_jobs(context, SEND_MAIL_JOB, select(QueuedMail.id))
+    await enqueue_pending_jobs(ctx, SEND_MAIL_JOB, select(QueuedMail.id))
 
 
 FUNCTIONS = [send_queued_mail]

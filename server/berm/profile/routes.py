@@ -30,8 +30,7 @@ async def build_auth_response(session: AsyncSession, user_id: UUID, tokens: Toke
 async def register_user(
     body: RegisterRequest, address: ClientAddress, resources: AppResources, session: ReadSession
 ) -> AuthResponse:
-    await auth_service.enforce_auth_limit(resources, "registration", body.email, address)
-    user_id, tokens = await auth_service.register_user(resources, body)
+    user_id, tokens = await auth_service.register_user(resources, body, address)
     return await build_auth_response(session, user_id, tokens)
 
 
@@ -39,8 +38,7 @@ async def register_user(
 async def sign_in(
     body: LoginRequest, address: ClientAddress, resources: AppResources, session: ReadSession
 ) -> AuthResponse:
-    await auth_service.enforce_auth_limit(resources, "sign-in", body.email, address)
-    user_id, tokens = await auth_service.sign_in_user(resources, body)
+    user_id, tokens = await auth_service.sign_in_user(resources, body, address)
     return await build_auth_response(session, user_id, tokens)
 
 

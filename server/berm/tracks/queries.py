@@ -16,8 +16,10 @@ UNDATED_CLOSURE_LIFETIME = timedelta(days=7)
 
 
 def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
-    pairs = [(literal_column(f"'{key}'"), column) for key, column in columns.items()]
-    return func.json_build_object(*(argument for pair in pairs for argument in pair))
+    arguments: list[SQLColumnExpression[Any]] = []
+    for key, column in columns.items():
+        arguments += [literal_column(f"'{key}'"), column]
+    return func.json_build_object(*arguments)
 
 
 def select_json_array(

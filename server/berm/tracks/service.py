@@ -14,7 +14,7 @@ from berm.geocoding.service import find_locality, find_time_zone
 from berm.tracks import access
 from berm.tracks.catalog import lock_catalog, write_catalog_entries
 from berm.tracks.models import Follow, Track, TrackAdmin, TrackHours, TrackService, TrackStatus
-from berm.tracks.queries import SELECT_TRACKS, build_detail
+from berm.tracks.queries import SELECT_TRACKS, build_detail, load_details
 from berm.tracks.schemas import TrackCreate, TrackDetail, TrackFields, TrackUpdate
 
 COLUMN_FIELDS = TrackFields.model_fields.keys() - {"hours", "services"}
@@ -30,6 +30,17 @@ async def get_track_detail(
     if row is None:
         raise access.TrackNotFoundError(track_id)
     return build_detail(settings, row)
+
+
+async def get_published_track(
+    session: AsyncSession, settings: Settings, track_id: UUID
+) -> TrackDetail:
+    tracks = await load_details(
+        session, settings, Track.id == track_id, Track.status == TrackStatus.PUBLISHED
+    )
+    if not tracks:
+        raise access.TrackNotFoundError(track_id)
+    return tracks[0]
 
 
 async def save_track_fields(session: AsyncSession, track: Track, fields: TrackFields) -> None:
