@@ -67,7 +67,7 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
-    app.mount("/static", StaticFiles(packages=["berm.pages"]))
+    app.mount("/static", StaticFiles(packages=[("berm.pages", "static")]))
     return app
 
 
