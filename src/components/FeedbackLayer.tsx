@@ -1,0 +1,31 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useFeedbackStore} from '../stores/feedback';
+import {ConfirmationDialog} from './ConfirmationDialog';
+import {ToastMessage} from './ToastMessage';
+
+/**
+ * Draws the toast and the dialog over the focused screen. Every screen has its
+ * own layer, because iOS presents modal screens above the app's root view.
+ */
+export function FeedbackLayer({children}: {children: ReactNode}) {
+  const isFocused = useIsFocused();
+  const {toast, confirmation} = useFeedbackStore();
+  return (
+    <View style={styles.layer}>
+      <View
+        aria-hidden={!isFocused || confirmation !== null}
+        style={styles.layer}>
+        {children}
+      </View>
+      {isFocused && toast && <ToastMessage {...toast} />}
+      {isFocused && confirmation && <ConfirmationDialog {...confirmation} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {flex: 1, zIndex: 0},
+});

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+const LEADING_ICONS = {back: 'arrow-left', close: 'close'} as const;
+
+interface Props {
+  title: string;
+  /** Omit it on a tab, whose header has a large title instead. */
+  leading?: keyof typeof LEADING_ICONS;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({title, leading, action}: Props) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {leading && (
+        <IconButton
+          icon={LEADING_ICONS[leading]}
+          label={t(`common.${leading}`)}
+          onPress={() => navigation.goBack()}
+          style={styles.leading}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant={leading ? 'heading' : 'title'}
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={2}
+        style={styles.title}>
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget + spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  leading: {marginLeft: -spacing.md},
+  title: {flex: 1},
+});
