@@ -15,7 +15,6 @@ const PHONE_ONLY_LIBRARIES = {
     'react-native-background-fetch',
     'react-native-image-picker',
     'react-native-keychain',
-    'react-native-localize',
     'react-native-maps',
     'react-native-notify-kit',
     'react-native-permissions',

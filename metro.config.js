@@ -1,11 +1,27 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const IGNORED_DIRECTORIES = [
+  '.cache',
+  '.dev-data',
+  'screenshots',
+  'server',
+  'test-results',
+];
+
+function createDirectoryPattern(directoryName) {
+  const prefix = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(defaultConfig, {
+  // src/native/.babelrc.js inlines BERM_API_URL, so a new value must miss the cache.
+  cacheVersion: process.env.BERM_API_URL ?? '',
+  resolver: {
+    blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern).concat(
+      defaultConfig.resolver.blockList,
+    ),
+  },
+});

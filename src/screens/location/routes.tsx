@@ -1,0 +1,3 @@
+export type LocationRoutes = {CitySearch: undefined};
+
+export const locationScreens = null;

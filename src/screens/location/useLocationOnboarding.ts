@@ -1,0 +1,3 @@
+export function useLocationOnboarding(): 'restoring' | 'required' | 'complete' {
+  return 'complete';
+}

@@ -1,0 +1,3 @@
+export function useLocationSourceLabel(): string {
+  return '';
+}

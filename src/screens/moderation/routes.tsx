@@ -1,0 +1,3 @@
+export type ModerationRoutes = {ModerateTrack: {trackId: string}};
+
+export const moderationScreens = null;

@@ -1,0 +1,6 @@
+export type NoticeRoutes = {
+  ComposeNotice: {trackId: string};
+  SentNotices: {trackId: string};
+};
+
+export const noticeScreens = null;

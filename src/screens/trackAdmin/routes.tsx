@@ -1,0 +1,6 @@
+export type TrackAdminRoutes = {
+  AddTrack: undefined;
+  EditTrack: {trackId: string};
+};
+
+export const trackAdminScreens = null;

@@ -1,0 +1,3 @@
+export type TrackDetailRoutes = {TrackDetail: {trackId: string}};
+
+export const trackDetailScreens = null;

@@ -1,0 +1,3 @@
+export type TrackRoutes = {Filters: undefined};
+
+export const trackScreens = null;
