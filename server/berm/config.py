@@ -51,10 +51,17 @@ class Settings(DatabaseSettings):
     cors_origins: list[str] = []
     auth_rate_limit: RateLimit = "10/minute"
     new_track_rate_limit: RateLimit = "10/day"
+    claim_rate_limit: RateLimit = "5/day"
+    report_rate_limit: RateLimit = "20/day"
+    notice_heartbeat_seconds: float = Field(default=25, gt=0)
 
     @property
     def queue_name(self) -> str:
         return f"{self.redis_key_prefix}:queue"
+
+    @property
+    def notice_channel(self) -> str:
+        return f"{self.redis_key_prefix}:notices"
 
     def build_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path

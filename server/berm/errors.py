@@ -32,6 +32,12 @@ class ErrorCode(StrEnum):
     CURSOR_EXPIRED = "cursor_expired"
     VERSION_CONFLICT = "version_conflict"
 
+    TRACK_NOT_PUBLISHED = "track_not_published"
+    TRACK_STATUS_CONFLICT = "track_status_conflict"
+    TRACK_HAS_ADMINISTRATOR = "track_has_administrator"
+    CANNOT_RATE_OWN_TRACK = "cannot_rate_own_track"
+    NOTICE_LIMIT_REACHED = "notice_limit_reached"
+
 
 class FieldErrorCode(StrEnum):
     REQUIRED = "required"

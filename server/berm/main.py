@@ -18,6 +18,7 @@ from berm.geocoding import routes as geocoding_routes
 from berm.logs import configure_logging
 from berm.media import routes as media_routes
 from berm.moderation import routes as moderation_routes
+from berm.moderation import submission_routes
 from berm.notices import routes as notice_routes
 from berm.notices.relay import run_relay
 from berm.pages import routes as page_routes
@@ -40,6 +41,7 @@ ROUTERS = (
     auth_routes.router,
     profile_routes.router,
     track_media_routes.router,
+    submission_routes.router,
     moderation_routes.router,
     page_routes.router,
 )

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.auth.models import User
 from berm.config import Settings
 from berm.errors import UnauthenticatedError
-from berm.notices.service import get_last_notice_read_counts
+from berm.notices.queries import get_last_notice_read_counts
 from berm.profile.schemas import AdministeredTrack, Profile, ProfileUpdate
 from berm.ratings.service import count_hidden_authors
 from berm.tracks.models import Follow, Track, TrackAdmin, TrackStatus
