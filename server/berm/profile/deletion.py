@@ -1,11 +1,13 @@
 """Account deletion, for the app and for the web page."""
 
+import asyncio
 from uuid import UUID
 
 from sqlalchemy import delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth.service import delete_user
+from berm.media.storage import delete_media
 from berm.ratings.service import delete_user_ratings
 from berm.resources import Resources
 from berm.tracks.catalog import lock_catalog
@@ -32,5 +34,6 @@ async def delete_account(resources: Resources, user_id: UUID) -> None:
     async with resources.database.begin() as session:
         await lock_catalog(session)
         await delete_user_ratings(session, user_id)
-        await release_tracks(session, user_id)
+        unused_media_keys = await release_tracks(session, user_id)
         await delete_user(session, user_id)
+    await asyncio.to_thread(delete_media, resources.settings.media_directory, *unused_media_keys)
