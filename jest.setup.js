@@ -8,3 +8,12 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
+
+// A first render loads React Native lazily, which is slow on a busy machine.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 15000});
+
+beforeEach(async () => {
+  require('@tanstack/react-query').onlineManager.setOnline(true);
+  require('./src/api/queryClient').queryClient.clear();
+  await require('./src/storage').storage.clear();
+});

@@ -10,7 +10,7 @@ import {ToastMessage} from './ToastMessage';
  * Draws the toast and the dialog over the focused screen. Every screen has its
  * own layer, because iOS presents modal screens above the app's root view.
  */
-export function FeedbackLayer({children}: {children: ReactNode}) {
+function FeedbackLayer({children}: {children: ReactNode}) {
   const isFocused = useIsFocused();
   const {toast, confirmation} = useFeedbackStore();
   return (
@@ -24,6 +24,11 @@ export function FeedbackLayer({children}: {children: ReactNode}) {
       {isFocused && confirmation && <ConfirmationDialog {...confirmation} />}
     </View>
   );
+}
+
+/** A stack navigator's `screenLayout`. */
+export function renderScreenLayout({children}: {children: ReactNode}) {
+  return <FeedbackLayer>{children}</FeedbackLayer>;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import {
 import type {ReactElement} from 'react';
 
 import {ProfileContext, useProfileQuery} from '../api/profile';
-import {FeedbackLayer} from '../components/FeedbackLayer';
+import {renderScreenLayout} from '../components/FeedbackLayer';
 import {authScreens} from '../screens/auth/routes';
 import {LaunchScreen} from '../screens/LaunchScreen';
 import {LocationPromptScreen} from '../screens/location/LocationPromptScreen';
@@ -25,10 +25,6 @@ import {useSessionStore} from '../stores/session';
 import {useTheme} from '../theme';
 import {MainTabs} from './MainTabs';
 import {Stack} from './Stack';
-
-function renderScreenLayout({children}: {children: ReactElement}) {
-  return <FeedbackLayer>{children}</FeedbackLayer>;
-}
 
 function StackHost({children}: {children: ReactElement}) {
   const {isDark} = useTheme();
