@@ -1,0 +1,1 @@
+"""Invented tracks, riders and notices for development and screenshots."""

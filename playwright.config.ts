@@ -1,0 +1,33 @@
+import {defineConfig} from '@playwright/test';
+
+import {loadEnvironment} from './dev/environment';
+import {findChromium} from './e2e/support/chromium';
+
+loadEnvironment();
+
+const SCENES = {testDir: 'e2e/screens', testMatch: '*.ts'};
+
+export default defineConfig({
+  globalSetup: './e2e/support/buildPreview.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  retries: 0,
+  workers: '50%',
+  reporter: 'list',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  use: {
+    viewport: {width: 390, height: 844},
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: 'app', testDir: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'accessibility', ...SCENES},
+    {name: 'screenshots', ...SCENES, use: {deviceScaleFactor: 2}},
+  ],
+});
