@@ -1,0 +1,29 @@
+"""Writes the whole seed."""
+
+from pathlib import Path
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from berm.tracks.catalog import lock_catalog
+from berm.tracks.models import Follow
+from dev.backend.seed.accounts import create_logins, create_riders
+from dev.backend.seed.tracks import create_track, read_seed_tracks
+
+FOLLOWED_TRACK_NAMES = ("Valle Rojo", "Pinar Alto")
+
+
+async def write_seed(session: AsyncSession, media_directory: Path) -> None:
+    await lock_catalog(session)
+    logins = await create_logins(session)
+    riders = await create_riders(session)
+
+    tracks = {}
+    for seed, invented_admin in zip(read_seed_tracks(), riders, strict=False):
+        admins = {"operator": logins["operator"], "invented": invented_admin, "none": None}
+        tracks[seed.name] = await create_track(session, media_directory, seed, admins[seed.admin])
+
+    session.add_all(
+        Follow(user_id=user.id, track_id=tracks[name].id)
+        for name in FOLLOWED_TRACK_NAMES
+        for user in (logins["rider"], logins["operator"], *riders[::2])
+    )
