@@ -1,6 +1,7 @@
 import {defineConfig} from '@playwright/test';
 
 import {loadEnvironment} from './dev/environment';
+import {DEFAULT_POSITION} from './dev/fakes/defaultPosition';
 import {findChromium} from './e2e/support/chromium';
 
 loadEnvironment();
@@ -21,6 +22,12 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
+    geolocation: {
+      latitude: DEFAULT_POSITION.lat,
+      longitude: DEFAULT_POSITION.lng,
+    },
+    // A page that was reopened offline needs the second one to reach loopback.
+    permissions: ['geolocation', 'local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},

@@ -1,18 +1,11 @@
-/** Metro configuration of the browser preview. Phones use ../metro.config.js. */
-const path = require('node:path');
+/** Metro configuration of the browser preview. */
+const {mergeConfig} = require('@react-native/metro-config');
 
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const {escapeRegExp} = require('lodash-es');
-
+const phoneConfig = require('../metro.config');
 const {createPageServer} = require('./pageServer');
 
-const projectRoot = path.resolve(__dirname, '..');
-
-module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+module.exports = mergeConfig(phoneConfig, {
   resolver: {
-    blockList: new RegExp(
-      `^${escapeRegExp(projectRoot)}/(\\.[^/]+|android|ios|server|screenshots|test-results)/`,
-    ),
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],

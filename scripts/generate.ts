@@ -29,6 +29,10 @@ async function buildFileContents(): Promise<Record<string, string>> {
     'server/openapi.json': openApiJson,
     'src/api/schema.d.ts': HEADER + astToString(schemaTypes),
     'src/api/fieldLimits.ts': `${HEADER}export const fieldLimits = ${JSON.stringify(fieldLimits)} as const;`,
+    'src/assets/legal.json': fs.readFileSync(
+      path.join(PROJECT_DIRECTORY, 'server/berm/pages/legal.json'),
+      'utf8',
+    ),
   };
 }
 

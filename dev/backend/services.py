@@ -22,9 +22,7 @@ def connect_to_postgres() -> psycopg.Connection:
 def describe_failure(service_name: str, variable_name: str, error: Exception) -> str:
     address = make_url(os.environ[variable_name]).render_as_string(hide_password=True)
     cause = str(error).splitlines()[0]
-    return (
-        f"{service_name} is unreachable at {address}. Start it, or set {variable_name}.\n  {cause}"
-    )
+    return f"{service_name} is unreachable at {address}. Start it or set {variable_name}.\n{cause}"
 
 
 def require_services() -> None:

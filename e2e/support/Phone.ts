@@ -36,25 +36,26 @@ export class Phone {
     await this.openApp();
   }
 
-  /** Starts the app as the user, allows location and waits for the Tracks tab. */
+  /** Starts the app as the user, allows location and waits for the tab bar. */
   async signIn(user: User) {
     await this.openAppAs(user);
-    await this.page.getByRole('button', {name: 'Use my location'}).click();
-    await expect(
-      this.page.getByRole('heading', {name: 'Tracks', exact: true}),
-    ).toBeVisible();
+    const prompt = this.page.getByRole('button', {name: 'Use my location'});
+    const tab = this.page.getByRole('tab', {name: 'Settings'});
+    await expect(prompt.or(tab)).toBeVisible();
+    if (await prompt.isVisible()) {
+      await prompt.click();
+    }
+    await expect(tab).toBeVisible();
   }
 
   async setPosition({lat, lng}: Coordinates) {
-    const context = this.page.context();
-    await context.setGeolocation({latitude: lat, longitude: lng});
-    await context.grantPermissions(['geolocation']);
+    await this.page.context().setGeolocation({latitude: lat, longitude: lng});
   }
 
   async denyLocation() {
     await this.page.context().clearPermissions();
     // Granting a list of permissions denies all of the others.
-    await this.page.context().grantPermissions([]);
+    await this.page.context().grantPermissions(['local-network-access']);
   }
 
   /** Applies to the running app, and to each later start. */
