@@ -3,17 +3,14 @@
 Asynchronous tests run on AnyIO's pytest plugin and need no marker.
 """
 
-import uuid
-
 import pytest
 from httpx2 import ASGITransport, AsyncClient
-from redis import Redis
 
 from berm.config import Settings
 from berm.main import create_app
 from tests.factories import Factory
 from tests.support.databases import clear_tables, create_migrated_database
-from tests.support.environment import REDIS_URL, build_environment
+from tests.support.environment import build_environment, create_redis_key_prefix
 from tests.support.smtp import SmtpListener
 
 
@@ -36,11 +33,8 @@ def database_url(session_database_url):
 
 @pytest.fixture
 def redis_key_prefix():
-    prefix = f"berm-test-{uuid.uuid4().hex}"
-    yield prefix
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{prefix}*", count=10_000):
-            redis.delete(key)
+    with create_redis_key_prefix() as prefix:
+        yield prefix
 
 
 @pytest.fixture
