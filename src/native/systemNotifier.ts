@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import {escape} from 'lodash-es';
 import {Platform} from 'react-native';
 import notifee, {
@@ -13,14 +12,14 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
+import {createListeners} from '../api/listeners';
 import type {SystemNotification, SystemNotifier} from '../contexts/deviceTypes';
+import {i18n} from '../i18n';
 import {PERMISSION_STATES} from './permissionState';
-
-type PressListener = (notification: SystemNotification) => void;
 
 const CHANNEL_ID = 'notices';
 
-const pressListeners = new Set<PressListener>();
+const pressListeners = createListeners<[SystemNotification]>();
 
 function readPayload(notification: Notification): SystemNotification {
   return JSON.parse(String(notification.data?.payload));
@@ -28,7 +27,7 @@ function readPayload(notification: Notification): SystemNotification {
 
 async function dispatchPress({type, detail: {notification}}: Event) {
   if (type === EventType.PRESS && notification) {
-    pressListeners.forEach(listener => listener(readPayload(notification)));
+    pressListeners.notify(readPayload(notification));
   }
 }
 
@@ -48,7 +47,7 @@ async function displayNotification(
   const body = escapeText(notification.body);
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: t('notices.channelName'),
+    name: i18n.t('notices.channelName'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
@@ -93,10 +92,9 @@ export const systemNotifier: SystemNotifier = {
     return notifee.cancelDisplayedNotifications();
   },
   onPress(listener) {
-    pressListeners.add(listener);
     notifee
       .getInitialNotification()
       .then(initial => initial && listener(readPayload(initial.notification)));
-    return () => pressListeners.delete(listener);
+    return pressListeners.add(listener);
   },
 };

@@ -1,0 +1,37 @@
+import createClient from 'openapi-fetch';
+
+import {fetchWithTimeout} from '../api/fetchWithTimeout';
+import type {paths} from '../api/schema';
+import type {TokenStorage} from '../api/TokenStorage';
+import type {SystemNotifier} from '../contexts/deviceTypes';
+import {announceFrames} from '../push/announceFrames';
+import {catchUp} from '../push/catchUp';
+
+interface Options {
+  baseUrl: string;
+  tokenStorage: TokenStorage;
+  notifier: SystemNotifier;
+}
+
+/**
+ * Announces the notices sent while the app was suspended. It uses the read-only
+ * poll token, because the operating system can end it in the middle of a refresh.
+ */
+export async function pollNotices({
+  baseUrl,
+  tokenStorage,
+  notifier,
+}: Options): Promise<void> {
+  const tokens = await tokenStorage.loadTokens();
+  if (!tokens) {
+    return;
+  }
+  await catchUp({
+    http: createClient<paths>({
+      baseUrl,
+      fetch: fetchWithTimeout,
+      headers: {Authorization: `Bearer ${tokens.pollToken}`},
+    }),
+    deliverFrames: frames => announceFrames(frames, notifier),
+  });
+}
