@@ -17,3 +17,8 @@ beforeEach(async () => {
   require('./src/api/queryClient').queryClient.clear();
   await require('./src/storage').storage.clear();
 });
+
+// TanStack Query notifies components from a timer, outside React's act().
+require('@tanstack/react-query').notifyManager.setNotifyFunction(notify => {
+  require('@testing-library/react-native').act(notify);
+});

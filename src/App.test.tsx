@@ -11,6 +11,8 @@ import {useSessionStore} from './stores/session';
 
 const answerUnauthenticated = () => createErrorResponse(401, 'unauthenticated');
 
+afterEach(() => jest.restoreAllMocks());
+
 test('opens on Sign in when the keychain is empty', async () => {
   installFakeServer();
 
@@ -42,6 +44,9 @@ test('removes account data that has no sign-in', async () => {
 });
 
 test('stays signed in when the stored queries are unreadable', async () => {
+  // TanStack Query logs the discarded cache.
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
   const server = installFakeServer({'GET /me': () => createProfile()});
   await storage.setItem(`${ACCOUNT_KEY_PREFIX}queries`, '{"clientState":');
 

@@ -6,6 +6,6 @@ export const queryClient = new QueryClient({
     // A failure shows Retry at once, so that a timeout is not waited out twice.
     queries: {gcTime: Infinity, retry: false},
     // A write fails while offline. It is never queued and sent later unseen.
-    mutations: {networkMode: 'always'},
+    mutations: {networkMode: 'always', gcTime: 0},
   },
 });

@@ -24,6 +24,10 @@ export const errors = {
     video_too_long: 'That video is over the 5 minute limit.',
     unsupported_video: 'Choose an MP4 video.',
     storage_full: 'Berm can’t store files right now. Try again later.',
+    track_not_published: 'This track isn’t listed right now.',
+    track_has_administrator: 'Someone already manages this track on Berm.',
+    track_status_conflict: 'Someone else has already dealt with this track.',
+    cannot_rate_own_track: 'You can’t rate a track that you manage.',
     notice_limit_reached: 'Daily notice limit reached',
   },
   fields: {
