@@ -28,6 +28,11 @@ export function createLocalTime(epochMinutes: number): LocalTime {
   };
 }
 
+/** The inverse of `createLocalTime`. */
+export function getEpochMinutes({day, minute}: LocalTime): number {
+  return day * MINUTES_PER_DAY + minute;
+}
+
 /** Returns null when `timeZones` has no offsets for `timeZone`. */
 export function getLocalTime(
   timeZones: TimeZoneTable,

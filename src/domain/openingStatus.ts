@@ -9,6 +9,7 @@ import {
 import {
   createLocalTime,
   DAYS_PER_WEEK,
+  getEpochMinutes,
   getWeekday,
   type LocalTime,
   MINUTES_PER_DAY,
@@ -31,10 +32,6 @@ export type OpeningStatus =
 interface Interval {
   start: number;
   end: number;
-}
-
-function getEpochMinutes({day, minute}: LocalTime): number {
-  return day * MINUTES_PER_DAY + minute;
 }
 
 /** Returns the opening intervals that begin on `day`, in any order. */

@@ -1,5 +1,6 @@
 import type {Schemas} from '../api/types';
 import type {CatalogEntry} from './catalog';
+import {isCoordinateText} from './coordinateText';
 import {createSearchText, filterBySearch, parseSearchTerms} from './search';
 
 export type Place = Schemas['Place'];
@@ -13,7 +14,9 @@ const MAX_RESULT_COUNT = 10;
 
 /** Splits a label such as `Córdoba, Argentina` into its name and the rest. */
 export function splitPlaceLabel(label: string): {name: string; area: string} {
-  const [name, ...areaParts] = label.split(', ');
+  const [name, ...areaParts] = isCoordinateText(label)
+    ? [label]
+    : label.split(', ');
   return {name, area: areaParts.join(', ')};
 }
 
