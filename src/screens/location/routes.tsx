@@ -1,3 +1,11 @@
-export type LocationRoutes = {CitySearch: undefined};
+import {Stack} from '../../navigation/Stack';
+import {CitySearchScreen} from './CitySearchScreen';
+import type {GpsProblem} from './useGpsChoice';
 
-export const locationScreens = null;
+export type LocationRoutes = {
+  CitySearch: {gpsProblem?: GpsProblem} | undefined;
+};
+
+export const locationScreens = (
+  <Stack.Screen name="CitySearch" component={CitySearchScreen} />
+);

@@ -1,3 +1,10 @@
+import {useLocationStore} from '../../stores/location';
+
 export function useLocationOnboarding(): 'restoring' | 'required' | 'complete' {
-  return 'complete';
+  return useLocationStore(({isRestored, hasAnsweredPrompt}) => {
+    if (!isRestored) {
+      return 'restoring';
+    }
+    return hasAnsweredPrompt ? 'complete' : 'required';
+  });
 }

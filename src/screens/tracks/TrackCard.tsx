@@ -1,0 +1,144 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {Pill} from '../../components/Pill';
+import {Touchable} from '../../components/Touchable';
+import {TrackPicture} from '../../components/TrackPicture';
+import {RatingSummary} from '../../components/tracks/RatingSummary';
+import {StatusPill} from '../../components/tracks/StatusPill';
+import type {TrackSummary} from '../../domain/catalog';
+import {createStyles} from '../../theme';
+import {useTrackCardContent} from './useTrackCardContent';
+
+export const THUMBNAIL_SIZE = 88;
+const NARROW_THUMBNAIL_SIZE = 64;
+const NARROW_SCREEN_WIDTH = 360;
+
+interface Props {
+  track: TrackSummary;
+  /** Draws the large card, with the picture on top. */
+  isNearest?: boolean;
+}
+
+export function TrackCard({track, isNearest = false}: Props) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const content = useTrackCardContent(track, isNearest);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+
+  function openTrack(): void {
+    Keyboard.dismiss();
+    navigation.navigate('TrackDetail', {trackId: track.id});
+  }
+
+  return (
+    <Touchable
+      aria-label={content.accessibilityLabel}
+      onPress={openTrack}
+      style={[styles.card, !isNearest && styles.compactCard]}>
+      <TrackPicture
+        track={track}
+        style={
+          isNearest
+            ? styles.cover
+            : [styles.thumbnail, isNarrow && styles.narrowThumbnail]
+        }
+      />
+      {isNearest && (
+        <Pill
+          tone="accent"
+          icon="near-me"
+          label={t('tracks.nearest')}
+          style={styles.nearest}
+        />
+      )}
+      <View
+        style={[
+          styles.texts,
+          isNearest ? styles.coverTexts : styles.compactTexts,
+        ]}>
+        <View style={styles.titleRow}>
+          <AppText
+            variant={isNearest ? 'heading' : 'bodyStrong'}
+            style={styles.name}>
+            {track.name}
+          </AppText>
+          {content.distance && (
+            <AppText
+              variant={isNearest ? 'heading' : 'section'}
+              color="primary">
+              {content.distance}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.subtitleRow}>
+          <AppText variant="caption" color="textMuted" style={styles.subtitle}>
+            {content.subtitle}
+          </AppText>
+          {content.isFollowed && <Icon name="bell-ring" size={14} />}
+        </View>
+        <View style={styles.statusRow}>
+          {content.isPending && (
+            <Pill
+              tone="warning"
+              icon="timer-sand"
+              label={t('common.trackStatuses.pending')}
+            />
+          )}
+          {content.statusLabels.map(statusLabel => (
+            <StatusPill key={statusLabel.tone} {...statusLabel} />
+          ))}
+          {!content.isPending && (
+            <View
+              style={content.statusLabels.length > 0 && styles.trailingRating}>
+              <RatingSummary track={track} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
+  card: {
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.raised,
+  },
+  compactCard: {flexDirection: 'row', gap: spacing.md, padding: 10},
+  cover: {
+    aspectRatio: 2.4,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radii.control,
+  },
+  narrowThumbnail: {
+    width: NARROW_THUMBNAIL_SIZE,
+    height: NARROW_THUMBNAIL_SIZE,
+  },
+  nearest: {position: 'absolute', top: spacing.md, left: spacing.md},
+  texts: {justifyContent: 'center', gap: spacing.xs},
+  coverTexts: {padding: spacing.md},
+  compactTexts: {flex: 1},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  // The distance moves to its own line when it leaves the name less than this.
+  name: {flexGrow: 1, flexBasis: '55%', minWidth: 0},
+  subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  subtitle: {flexShrink: 1},
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  trailingRating: {marginLeft: 'auto'},
+}));

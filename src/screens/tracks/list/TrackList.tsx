@@ -1,0 +1,83 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {type ReactNode, useCallback, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import {useBottomPadding} from '../../../components/ScrollScreen';
+import type {CatalogEntry} from '../../../domain/catalog';
+import {useCatalogStore} from '../../../stores/catalog';
+import {useLocationStore} from '../../../stores/location';
+import {spacing} from '../../../theme';
+import {TrackCard} from '../TrackCard';
+import {EmptyList} from './EmptyList';
+import {LocationBanner} from './LocationBanner';
+import {usePullToRefresh} from './usePullToRefresh';
+import {useResultTransition} from './useResultTransition';
+
+/** Anchoring the scroll position would hide a track that becomes the nearest. */
+const NO_SCROLL_ANCHORING = {disabled: true};
+
+interface Props {
+  entries: CatalogEntry[];
+  banners: ReactNode;
+}
+
+function getTrackId({track}: CatalogEntry): string {
+  return track.id;
+}
+
+export function TrackList({entries, banners}: Props) {
+  const listRef = useRef<FlashListRef<CatalogEntry>>(null);
+  const paddingBottom = useBottomPadding();
+  const {isRefreshing, refreshList} = usePullToRefresh();
+  const transitionStyle = useResultTransition(listRef);
+  useScrollToTop(listRef);
+
+  const hasLocation = useLocationStore(state => state.location !== null);
+  const isComplete = useCatalogStore(state => state.syncedAt !== null);
+  const nearestIndex = hasLocation && isComplete ? 0 : -1;
+
+  const renderCard = useCallback<ListRenderItem<CatalogEntry>>(
+    ({item, index}) => (
+      <Animated.View style={[styles.item, transitionStyle]}>
+        <TrackCard track={item.track} isNearest={index === nearestIndex} />
+      </Animated.View>
+    ),
+    [nearestIndex, transitionStyle],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      keyExtractor={getTrackId}
+      getItemType={(_, index) =>
+        index === nearestIndex ? 'nearest' : 'compact'
+      }
+      renderItem={renderCard}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LocationBanner />
+          {banners}
+        </View>
+      }
+      ListEmptyComponent={EmptyList}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{paddingHorizontal: spacing.lg, paddingBottom}}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.xs},
+  item: {paddingVertical: spacing.md / 2},
+});

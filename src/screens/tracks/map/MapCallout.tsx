@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
+
+import type {CatalogEntry} from '../../../domain/catalog';
+import {spacing} from '../../../theme';
+import {TrackCard} from '../TrackCard';
+
+const ENTRANCE_DURATION_MS = 180;
+
+/** The cards of a pressed marker. Tracks that share a site sit side by side. */
+export function MapCallout({entries}: {entries: CatalogEntry[]}) {
+  const {t} = useTranslation();
+  // With several cards, the edge of the next one shows that the row scrolls.
+  const cardWidth =
+    useWindowDimensions().width -
+    2 * spacing.lg -
+    (entries.length > 1 ? spacing.xl : 0);
+  return (
+    <Animated.View
+      role="group"
+      aria-label={t('tracks.map.callout')}
+      entering={FadeInDown.duration(ENTRANCE_DURATION_MS)}>
+      <FlatList
+        horizontal
+        data={entries}
+        keyExtractor={({track}) => track.id}
+        renderItem={({item}) => (
+          <View style={{width: cardWidth}}>
+            <TrackCard track={item.track} />
+          </View>
+        )}
+        snapToInterval={cardWidth + spacing.sm}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
