@@ -24,6 +24,9 @@ from berm.moderation.schemas import (
 from berm.schemas import ParameterText
 from berm.tracks.models import TrackStatus
 
+# This cursor contains a track's name, so it can be longer than the others.
+NameCursorParameter = Annotated[str | None, Query(max_length=800)]
+
 router = APIRouter(
     prefix="/moderation", tags=["moderation"], dependencies=[Depends(get_platform_admin)]
 )
@@ -54,7 +57,7 @@ async def search_tracks(
     session: ReadSession,
     q: Annotated[ParameterText, Query(max_length=100)] = "",
     status: TrackStatus | None = None,
-    cursor: CursorParameter = None,
+    cursor: NameCursorParameter = None,
 ) -> ModerationTrackPage:
     """The tracks whose name and locality contain every word of `q`, ordered by name."""
     return await queries.search_tracks(session, q, status, cursor)
