@@ -18,7 +18,7 @@ interface Props {
   notice: Omit<Schemas['Notice'], 'id' | 'sequence' | 'trackId'>;
   /** Omit it where the screen already names the track. */
   showsTrackName?: boolean;
-  distanceLabel?: string;
+  distanceLabel?: string | null;
   isUnread?: boolean;
   /** For use on a sheet. */
   isTinted?: boolean;

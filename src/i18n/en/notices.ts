@@ -18,6 +18,7 @@ export const notices = {
       message: 'The track has ended this closure.',
     },
   },
+  notNow: 'Not now',
   unread: 'Unread',
   age: {now: 'now', minutes: '{{value}} min', hours: '{{value}} h'},
   closure: {
@@ -36,13 +37,12 @@ export const notices = {
     emptyMessage:
       'When a track announces a closure, a race or fresh dirt, you’ll see it here.',
     emptyAction: 'Find a track',
-    emptyCategoryTitle: 'Nothing in {{category}}',
-    emptyCategoryMessage: 'No track has sent you this kind of notice yet.',
+    emptyCategoryTitle: 'Nothing here yet',
+    emptyCategoryMessage: 'No track has sent a notice under {{category}}.',
     emptyCategoryAction: 'Show all notices',
     alertsTitle: 'Hear about closures before you drive',
     alertsMessage: 'Get an alert when a track sends a notice.',
     alertsAccept: 'Turn on alerts',
-    alertsDecline: 'Not now',
   },
   compose: {
     title: 'New notice',
@@ -63,14 +63,13 @@ export const notices = {
     undatedHint:
       'Without dates, riders see “Closure notice” on your track for 7 days.',
     datedHint: 'Riders see your track as closed on these days.',
-    pastLastDay: 'The last day has already passed.',
+    invalidDays: 'Choose days from today up to two years ahead.',
     preview: 'Preview',
     previewTitle: 'Your title',
     previewBody: 'Your message appears here.',
-    quota: '{{remaining}} of {{limit}} notices left in this 24-hour period',
-    nextAvailable: 'You can send the next one {{time}}.',
-    nextToday: 'today at {{time}}',
-    nextTomorrow: 'tomorrow at {{time}}',
+    quota: '{{remaining}} of {{limit}} notices left in 24 hours',
+    nextToday: 'You can send the next one today at {{time}}.',
+    nextTomorrow: 'You can send the next one tomorrow at {{time}}.',
     send: 'Send to all riders',
     confirmTitle: 'Send this notice?',
     confirmMessage:
@@ -81,34 +80,32 @@ export const notices = {
       'Your first try did reach riders, so these changes weren’t sent. Withdraw it under Sent notices, or send this as a new notice.',
     offline: 'You’re offline. Sending needs a connection.',
     reopeningTitle: 'Open again',
-    reopeningBody: '{{trackName}} is open again. See you on the track!',
+    reopeningBody: 'We’re open again. See you at the track!',
   },
   sent: {
     title: 'Sent notices',
-    compose: 'New notice',
     emptyTitle: 'No notices sent yet',
     emptyMessage:
       'Tell riders about conditions, races and closures. You’ll see here how many read each notice.',
     offline: 'You’re offline. Changing a notice needs a connection.',
-    counts: '{{recipientCount}} notified · {{readCount}} read',
+    recipientCount: 'Sent to {{value, number}}',
+    readCount: 'Read by {{value, number}}',
     sending: 'Sending…',
+    withdrawnToast: 'Notice withdrawn',
     withdrawn: {
       action: 'Withdraw',
       confirmTitle: 'Withdraw this notice?',
       confirmMessage:
         'Riders will see “{{title}}” as withdrawn. This can’t be undone.',
-      done: 'Notice withdrawn',
     },
     ended: {
       action: 'End closure',
       confirmTitle: 'End this closure?',
       confirmMessage: '“{{title}}” will no longer show your track as closed.',
-      done: 'Closure ended',
     },
     reopeningTitle: 'Tell riders you’re open again?',
     reopeningMessage:
       'The closure is off your track. We’ve drafted an “Open again” notice for you to check and send.',
     reopeningAccept: 'Write notice',
-    reopeningDecline: 'Not now',
   },
 };

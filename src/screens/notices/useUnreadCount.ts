@@ -1,3 +1,5 @@
+import {useInbox} from '../../api/inbox';
+
 export function useUnreadCount(): number {
-  return 0;
+  return useInbox(null).data?.pages[0].unreadCount ?? 0;
 }
