@@ -22,7 +22,9 @@ export function useInbox(category: CategoryFilter) {
   return useInfiniteQuery({
     queryKey: [...INBOX_QUERY_KEY, category],
     queryFn: ({pageParam: cursor, signal}) =>
-      unwrap(api.http.GET('/notices', {params: {query: {category, cursor}}, signal})),
+      unwrap(
+        api.http.GET('/notices', {params: {query: {category, cursor}}, signal}),
+      ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     meta: {persist: true},
@@ -34,17 +36,25 @@ function updateInboxes(
   queryClient: QueryClient,
   updatePages: (pages: InboxPages, category: CategoryFilter) => InboxPages,
 ): void {
-  const queries = queryClient.getQueryCache().findAll({queryKey: INBOX_QUERY_KEY});
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({queryKey: INBOX_QUERY_KEY});
   for (const {queryKey, state} of queries) {
     queryClient.setQueryData<InfiniteData<InboxPages[number]>>(
       queryKey,
-      data => data && {...data, pages: updatePages(data.pages, queryKey[1] as CategoryFilter)},
+      data =>
+        data && {
+          ...data,
+          pages: updatePages(data.pages, queryKey[1] as CategoryFilter),
+        },
     );
     if (state.fetchStatus === 'fetching') {
       // The answer in flight may predate this change, and would overwrite it.
       queryClient
         .cancelQueries({queryKey})
-        .then(() => queryClient.invalidateQueries({queryKey}, {cancelRefetch: false}));
+        .then(() =>
+          queryClient.invalidateQueries({queryKey}, {cancelRefetch: false}),
+        );
     }
   }
 }
@@ -55,19 +65,25 @@ export function addNoticeToInboxes(
   notice: Schemas['Notice'],
   isFollowed: boolean,
 ): void {
-  updateInboxes(queryClient, (pages, category) => applyNotice(pages, notice, {category, isFollowed}));
+  updateInboxes(queryClient, (pages, category) =>
+    applyNotice(pages, notice, {category, isFollowed}),
+  );
 }
 
 export function useMarkNoticesRead() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: Schemas['NoticeReadRequest']) => unwrap(api.http.POST('/notices/read', {body})),
+    mutationFn: (body: Schemas['NoticeReadRequest']) =>
+      unwrap(api.http.POST('/notices/read', {body})),
     // A notice that is opened offline is reported once the connection returns.
     networkMode: 'online',
-    onMutate: body => updateInboxes(queryClient, pages => markNoticesRead(pages, body)),
+    onMutate: body =>
+      updateInboxes(queryClient, pages => markNoticesRead(pages, body)),
     onSuccess: (status, body) =>
-      updateInboxes(queryClient, pages => setInboxStatus(markNoticesRead(pages, body), status)),
+      updateInboxes(queryClient, pages =>
+        setInboxStatus(markNoticesRead(pages, body), status),
+      ),
     onError() {
       queryClient.invalidateQueries({queryKey: INBOX_QUERY_KEY});
     },

@@ -18,6 +18,7 @@ export function VideoView({
         originWhitelist={['*']}
         allowsInlineMediaPlayback
         allowsFullscreenVideo
+        mediaPlaybackRequiresUserAction={false}
         scrollEnabled={false}
         onMessage={event => onMessage(event.nativeEvent.data)}
         onError={() => onError()}

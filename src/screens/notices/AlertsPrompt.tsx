@@ -39,7 +39,9 @@ export function AlertsPrompt() {
       <View style={styles.row}>
         <Icon name="bell-ring" />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{t('notices.inbox.alertsTitle')}</AppText>
+          <AppText variant="bodyStrong">
+            {t('notices.inbox.alertsTitle')}
+          </AppText>
           <AppText variant="secondary" color="textMuted">
             {t('notices.inbox.alertsMessage')}
           </AppText>

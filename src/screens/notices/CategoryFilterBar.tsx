@@ -26,7 +26,9 @@ export function CategoryFilterBar({value, onChange}: Props) {
           key={category ?? 'all'}
           isRaised
           role="radio"
-          label={t(category ? `notices.categories.${category}` : 'notices.inbox.all')}
+          label={t(
+            category ? `notices.categories.${category}` : 'notices.inbox.all',
+          )}
           isSelected={category === value}
           onPress={() => onChange(category)}
         />
@@ -37,5 +39,9 @@ export function CategoryFilterBar({value, onChange}: Props) {
 
 const styles = StyleSheet.create({
   bar: {flexGrow: 0, flexShrink: 0},
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -37,11 +37,15 @@ export function ClosureDaysField({trackId, value, isInvalid, onChange}: Props) {
   const {DateTimePicker} = useDeviceServices();
   const today = useTrackToday(trackId);
   const [editedDay, setEditedDay] = useState<keyof ClosureDays | null>(null);
-  const emptyDayLabel = t(value.firstDay ? 'notices.compose.noLastDay' : 'notices.compose.chooseDay');
+  const emptyDayLabel = t(
+    value.firstDay ? 'notices.compose.noLastDay' : 'notices.compose.chooseDay',
+  );
 
   return (
     <Section title={t('notices.compose.closureDays')}>
-      <ChipGroup role="radiogroup" aria-label={t('notices.compose.closureDays')}>
+      <ChipGroup
+        role="radiogroup"
+        aria-label={t('notices.compose.closureDays')}>
         {getClosureShortcuts(today).map(({name, days}) => (
           <Chip
             key={name}
@@ -66,17 +70,25 @@ export function ClosureDaysField({trackId, value, isInvalid, onChange}: Props) {
       </RowGroup>
       {isInvalid && <FieldError message={t('notices.compose.invalidDays')} />}
       <AppText variant="caption" color="textMuted">
-        {t(value.firstDay ? 'notices.compose.datedHint' : 'notices.compose.undatedHint')}
+        {t(
+          value.firstDay
+            ? 'notices.compose.datedHint'
+            : 'notices.compose.undatedHint',
+        )}
       </AppText>
       {editedDay && (
         <DateTimePicker
           mode="date"
           title={t(`notices.compose.${editedDay}`)}
-          value={parseISO(value[editedDay] ?? value.firstDay ?? formatIsoDay(today))}
+          value={parseISO(
+            value[editedDay] ?? value.firstDay ?? formatIsoDay(today),
+          )}
           minimumDate={parseISO(formatIsoDay(today))}
           onConfirm={date => {
             setEditedDay(null);
-            onChange(setClosureDay(value, editedDay, formatIsoDate(date), today));
+            onChange(
+              setClosureDay(value, editedDay, formatIsoDate(date), today),
+            );
           }}
           onCancel={() => setEditedDay(null)}
         />

@@ -14,7 +14,9 @@ import {NoticePreview} from './NoticePreview';
 import {SendFooter} from './SendFooter';
 import {useNoticeForm} from './useNoticeForm';
 
-export function ComposeNoticeScreen({route}: StackScreenProps<'ComposeNotice'>) {
+export function ComposeNoticeScreen({
+  route,
+}: StackScreenProps<'ComposeNotice'>) {
   const {trackId, isReopening} = route.params;
   const {t} = useTranslation();
   const trackName = useTrackSummary(trackId)?.name ?? '';
@@ -27,16 +29,23 @@ export function ComposeNoticeScreen({route}: StackScreenProps<'ComposeNotice'>) 
 
   function setDays(days: ClosureDays): void {
     for (const name of ['firstDay', 'lastDay'] as const) {
-      form.setValue(name, days[name], {shouldDirty: true, shouldValidate: true});
+      form.setValue(name, days[name], {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title={t('notices.compose.title')} leading="close" />}
+      header={
+        <ScreenHeader title={t('notices.compose.title')} leading="close" />
+      }
       footer={
         <>
-          {wasEarlierVersionSent && <Banner message={t('notices.compose.alreadySent')} />}
+          {wasEarlierVersionSent && (
+            <Banner message={t('notices.compose.alreadySent')} />
+          )}
           <SendFooter trackId={trackId} submission={submission} />
         </>
       }>

@@ -19,8 +19,13 @@ export function InboxEmptyState({category, onClearCategory}: Props) {
       <EmptyState
         icon={CATEGORY_STYLES[category].icon}
         title={t('notices.inbox.emptyCategoryTitle')}
-        message={t('notices.inbox.emptyCategoryMessage', {category: t(`notices.categories.${category}`)})}
-        action={{label: t('notices.inbox.emptyCategoryAction'), onPress: onClearCategory}}
+        message={t('notices.inbox.emptyCategoryMessage', {
+          category: t(`notices.categories.${category}`),
+        })}
+        action={{
+          label: t('notices.inbox.emptyCategoryAction'),
+          onPress: onClearCategory,
+        }}
       />
     );
   }

@@ -77,7 +77,10 @@ export function InboxList({category, onClearCategory}: Props) {
       }
       ListEmptyComponent={
         inbox.data ? (
-          <InboxEmptyState category={category} onClearCategory={onClearCategory} />
+          <InboxEmptyState
+            category={category}
+            onClearCategory={onClearCategory}
+          />
         ) : (
           <QueryFallback query={inbox} />
         )

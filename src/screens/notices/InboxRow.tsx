@@ -14,7 +14,12 @@ export const InboxRow = memo(({notice}: {notice: Schemas['InboxNotice']}) => {
   const openNotice = useOpenNotice();
   return (
     <Touchable onPress={() => openNotice(notice)} style={styles.row}>
-      <NoticeCard showsTrackName notice={notice} distanceLabel={distanceLabel} isUnread={!notice.isRead} />
+      <NoticeCard
+        showsTrackName
+        notice={notice}
+        distanceLabel={distanceLabel}
+        isUnread={!notice.isRead}
+      />
     </Touchable>
   );
 });

@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useIsOffline} from '../../api/connectivity';
-import {type CategoryFilter, useInbox, useMarkNoticesRead} from '../../api/inbox';
+import {
+  type CategoryFilter,
+  useInbox,
+  useMarkNoticesRead,
+} from '../../api/inbox';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -23,7 +27,12 @@ export function InboxScreen() {
       variant="text"
       label={t('notices.inbox.markAllRead')}
       disabled={isOffline}
-      onPress={() => markRead.mutate({throughSequence: status.latestSequence}, {onError: showErrorToast})}
+      onPress={() =>
+        markRead.mutate(
+          {throughSequence: status.latestSequence},
+          {onError: showErrorToast},
+        )
+      }
     />
   );
 

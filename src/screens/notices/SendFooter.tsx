@@ -23,7 +23,9 @@ export function SendFooter({trackId, submission}: Props) {
     : null;
   // An attempt that timed out may have used the last notice, and can be retried.
   const isLimitReached =
-    nextAvailableAt !== null && nextAvailableAt.getTime() > nowMs && !submission.canRetry;
+    nextAvailableAt !== null &&
+    nextAvailableAt.getTime() > nowMs &&
+    !submission.canRetry;
 
   return (
     <>
@@ -32,7 +34,9 @@ export function SendFooter({trackId, submission}: Props) {
           icon="clock-outline"
           message={t('errors.codes.notice_limit_reached')}
           detail={t(
-            isSameDay(nextAvailableAt, nowMs) ? 'notices.compose.nextToday' : 'notices.compose.nextTomorrow',
+            isSameDay(nextAvailableAt, nowMs)
+              ? 'notices.compose.nextToday'
+              : 'notices.compose.nextTomorrow',
             {time: format(nextAvailableAt, 'HH:mm')},
           )}
         />
@@ -46,7 +50,9 @@ export function SendFooter({trackId, submission}: Props) {
         icon="send"
         label={t('notices.compose.send')}
         disabled={isLimitReached}
-        submission={isLimitReached ? {...submission, errorMessage: undefined} : submission}
+        submission={
+          isLimitReached ? {...submission, errorMessage: undefined} : submission
+        }
         offlineMessage={t('notices.compose.offline')}
       />
     </>

@@ -13,7 +13,8 @@ import {useRetraction} from './useRetraction';
 export function SentNoticeRow({notice}: {notice: Schemas['SentNotice']}) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
-  const {canEndClosure, pendingRetraction, retractNotice} = useRetraction(notice);
+  const {canEndClosure, pendingRetraction, retractNotice} =
+    useRetraction(notice);
 
   function renderAction(retraction: Retraction) {
     return (
@@ -40,10 +41,16 @@ export function SentNoticeRow({notice}: {notice: Schemas['SentNotice']}) {
             label={
               notice.recipientCount === null
                 ? t('notices.sent.sending')
-                : t('notices.sent.recipientCount', {value: notice.recipientCount})
+                : t('notices.sent.recipientCount', {
+                    value: notice.recipientCount,
+                  })
             }
           />
-          <Pill tone="primary" icon="eye" label={t('notices.sent.readCount', {value: notice.readCount})} />
+          <Pill
+            tone="primary"
+            icon="eye"
+            label={t('notices.sent.readCount', {value: notice.readCount})}
+          />
         </View>
         {!notice.withdrawnAt && (
           <View style={styles.row}>

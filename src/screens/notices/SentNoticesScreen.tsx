@@ -15,7 +15,10 @@ import {spacing} from '../../theme';
 import {loadNextPage, NextPageFooter} from './NextPageFooter';
 import {SentNoticeRow} from './SentNoticeRow';
 
-export function SentNoticesScreen({navigation, route}: StackScreenProps<'SentNotices'>) {
+export function SentNoticesScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SentNotices'>) {
   const {trackId} = route.params;
   const {t} = useTranslation();
   const paddingBottom = useBottomPadding();
@@ -31,7 +34,16 @@ export function SentNoticesScreen({navigation, route}: StackScreenProps<'SentNot
       <ScreenHeader
         title={t('notices.sent.title')}
         leading="close"
-        action={notices.length > 0 && <IconButton isRaised icon="plus" color="primary" {...composeAction} />}
+        action={
+          notices.length > 0 && (
+            <IconButton
+              isRaised
+              icon="plus"
+              color="primary"
+              {...composeAction}
+            />
+          )
+        }
       />
       <FlatList
         data={notices}
@@ -69,6 +81,11 @@ export function SentNoticesScreen({navigation, route}: StackScreenProps<'SentNot
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   header: {gap: spacing.md},
 });

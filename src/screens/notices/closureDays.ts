@@ -20,7 +20,10 @@ export function getClosureShortcuts(today: number) {
   const weekend = getWeekendDays(today).map(formatIsoDay);
   return [
     {name: 'today', days: {firstDay: isoToday, lastDay: isoToday}},
-    {name: 'weekend', days: {firstDay: weekend[0], lastDay: weekend[weekend.length - 1]}},
+    {
+      name: 'weekend',
+      days: {firstDay: weekend[0], lastDay: weekend[weekend.length - 1]},
+    },
     {name: 'openEnded', days: {firstDay: isoToday, lastDay: null}},
     {name: 'none', days: NO_DAYS},
   ] as const;

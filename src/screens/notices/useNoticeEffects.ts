@@ -37,15 +37,29 @@ export function useNoticeEffects(): void {
   const {pushGateway} = useDeviceServices();
   const {followedTrackIds} = useProfile();
   const openNotice = useEffectEvent(useOpenNotice());
-  const applyFrame = useEffectEvent(({notice, track}: Schemas['NoticeFrame']) => {
-    addNoticeToInboxes(queryClient, notice, followedTrackIds.includes(notice.trackId));
-    queryClient.invalidateQueries({queryKey: getTrackNoticesKey(notice.trackId)});
-    if (track) {
-      applyTrackSummary(track);
-    }
-  });
+  const applyFrame = useEffectEvent(
+    ({notice, track}: Schemas['NoticeFrame']) => {
+      addNoticeToInboxes(
+        queryClient,
+        notice,
+        followedTrackIds.includes(notice.trackId),
+      );
+      queryClient.invalidateQueries({
+        queryKey: getTrackNoticesKey(notice.trackId),
+      });
+      if (track) {
+        applyTrackSummary(track);
+      }
+    },
+  );
 
   usePushRegistration();
-  useEffect(() => pushGateway.onMessage(frame => applyFrame(frame)), [pushGateway]);
-  useEffect(() => pushGateway.onOpen(notice => openNotice(notice)), [pushGateway]);
+  useEffect(
+    () => pushGateway.onMessage(frame => applyFrame(frame)),
+    [pushGateway],
+  );
+  useEffect(
+    () => pushGateway.onOpen(notice => openNotice(notice)),
+    [pushGateway],
+  );
 }

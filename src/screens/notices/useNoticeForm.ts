@@ -32,7 +32,10 @@ export function dropUnusedDays(values: NoticeValues): NoticeValues {
   return values.category === 'closure' ? values : {...values, ...NO_DAYS};
 }
 
-export function useNoticeForm(trackId: string, initialText: Pick<NoticeValues, 'title' | 'body'>) {
+export function useNoticeForm(
+  trackId: string,
+  initialText: Pick<NoticeValues, 'title' | 'body'>,
+) {
   const {t} = useTranslation();
   const api = useApi();
   const send = useSendNotice(trackId);
@@ -67,5 +70,9 @@ export function useNoticeForm(trackId: string, initialText: Pick<NoticeValues, '
     closeSavedForm();
   });
 
-  return {form, submission, wasEarlierVersionSent: send.isSuccess && send.data.id !== id};
+  return {
+    form,
+    submission,
+    wasEarlierVersionSent: send.isSuccess && send.data.id !== id,
+  };
 }

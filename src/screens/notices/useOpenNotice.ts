@@ -6,7 +6,13 @@ import {useMarkNoticesRead} from '../../api/inbox';
 export function useOpenNotice() {
   const navigation = useNavigation();
   const markRead = useMarkNoticesRead();
-  return function openNotice({id, trackId}: {id: string; trackId: string}): void {
+  return function openNotice({
+    id,
+    trackId,
+  }: {
+    id: string;
+    trackId: string;
+  }): void {
     markRead.mutate({noticeIds: [id]});
     navigation.navigate('TrackDetail', {trackId});
   };

@@ -7,7 +7,11 @@ import type {Schemas} from '../../api/types';
 import {useTrackSummary} from '../../components/tracks/useTrackSummary';
 import {getRetraction, type Retraction} from '../../domain/notices';
 import {syncCatalog} from '../../stores/catalog';
-import {requestConfirmation, showErrorToast, showToast} from '../../stores/feedback';
+import {
+  requestConfirmation,
+  showErrorToast,
+  showToast,
+} from '../../stores/feedback';
 
 /** Withdraws a notice or ends its closure, after a confirmation. */
 export function useRetraction(notice: Schemas['Notice']) {
@@ -17,7 +21,8 @@ export function useRetraction(notice: Schemas['Notice']) {
   const retract = useRetractNotice(notice);
   const closures = useTrackSummary(notice.trackId)?.closures ?? [];
   const canEndClosure =
-    !getRetraction(notice) && closures.some(({noticeId}) => noticeId === notice.id);
+    !getRetraction(notice) &&
+    closures.some(({noticeId}) => noticeId === notice.id);
 
   async function offerReopeningNotice(): Promise<void> {
     const isAccepted = await requestConfirmation({
@@ -27,14 +32,19 @@ export function useRetraction(notice: Schemas['Notice']) {
       cancelLabel: t('notices.notNow'),
     });
     if (isAccepted) {
-      navigation.navigate('ComposeNotice', {trackId: notice.trackId, isReopening: true});
+      navigation.navigate('ComposeNotice', {
+        trackId: notice.trackId,
+        isReopening: true,
+      });
     }
   }
 
   async function retractNotice(retraction: Retraction): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t(`notices.sent.${retraction}.confirmTitle`),
-      message: t(`notices.sent.${retraction}.confirmMessage`, {title: notice.title}),
+      message: t(`notices.sent.${retraction}.confirmMessage`, {
+        title: notice.title,
+      }),
       confirmLabel: t(`notices.sent.${retraction}.action`),
       isDestructive: retraction === 'withdrawn',
     });
