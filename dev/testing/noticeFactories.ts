@@ -3,7 +3,9 @@ import type {Schemas} from '../../src/api/types';
 let createdCount = 0;
 
 /** Each notice is newer than the previous one. */
-export function createNotice(overrides: Partial<Schemas['InboxNotice']> = {}): Schemas['InboxNotice'] {
+export function createNotice(
+  overrides: Partial<Schemas['InboxNotice']> = {},
+): Schemas['InboxNotice'] {
   createdCount++;
   return {
     id: `notice-${createdCount}`,

@@ -7,7 +7,9 @@ test.each([
   [false, 'items'],
   [true, 'followed'],
 ])('with isFollowed %s, a new notice leads `%s`', (isFollowed, list) => {
-  const pages = [createInboxPage([createNotice()], {followed: [createNotice()]})];
+  const pages = [
+    createInboxPage([createNotice()], {followed: [createNotice()]}),
+  ];
   const notice = createNotice();
 
   const [page] = applyNotice(pages, notice, {category: null, isFollowed});
@@ -35,10 +37,17 @@ test('a notice of another category is counted but not listed', () => {
 
 test('a withdrawn notice on a later page no longer counts as unread', () => {
   const notice = createNotice();
-  const pages = [createInboxPage([createNotice()], {unreadCount: 2}), createInboxPage([notice])];
+  const pages = [
+    createInboxPage([createNotice()], {unreadCount: 2}),
+    createInboxPage([notice]),
+  ];
   const withdrawnAt = '2027-01-11T09:00:00Z';
 
-  const [firstPage, secondPage] = applyNotice(pages, {...notice, withdrawnAt}, UNFILTERED);
+  const [firstPage, secondPage] = applyNotice(
+    pages,
+    {...notice, withdrawnAt},
+    UNFILTERED,
+  );
 
   expect(secondPage.items).toEqual([{...notice, withdrawnAt, isRead: true}]);
   expect(firstPage.unreadCount).toBe(1);
@@ -47,7 +56,9 @@ test('a withdrawn notice on a later page no longer counts as unread', () => {
 test('marking all as read leaves a newer notice unread', () => {
   const [older, newer] = [createNotice(), createNotice()];
 
-  const [page] = markNoticesRead([createInboxPage([newer, older])], {throughSequence: older.sequence});
+  const [page] = markNoticesRead([createInboxPage([newer, older])], {
+    throughSequence: older.sequence,
+  });
 
   expect(page.items.map(notice => notice.isRead)).toEqual([false, true]);
   expect(page.unreadCount).toBe(1);

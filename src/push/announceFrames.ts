@@ -35,7 +35,9 @@ export function announceFrames(
       }
     }
     for (const notice of newNotices.slice(-MAX_ALERT_COUNT)) {
-      await notifier.showNotification(createNotification(notice));
+      if ((await notifier.checkPermission()) === 'granted') {
+        await notifier.showNotification(createNotification(notice));
+      }
     }
     const announcedIds = [
       ...state.announcedIds,

@@ -5,8 +5,15 @@ import {
   createSignedInApi,
   createTokens,
 } from '../../dev/testing/accountFactories';
-import {createErrorResponse, FAKE_BASE_URL, installFakeServer} from '../../dev/testing/fakeServer';
-import {createNotice, createNoticeFrame} from '../../dev/testing/noticeFactories';
+import {
+  createErrorResponse,
+  FAKE_BASE_URL,
+  installFakeServer,
+} from '../../dev/testing/fakeServer';
+import {
+  createNotice,
+  createNoticeFrame,
+} from '../../dev/testing/noticeFactories';
 import {endSession} from '../stores/session';
 import {pollNotices} from '../tasks/pollNotices';
 import {MAX_ALERT_COUNT} from './announceFrames';
@@ -59,7 +66,9 @@ function getAlertedIds() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   sockets = [];
   changes = [];
   global.WebSocket = FakeWebSocket;
@@ -133,13 +142,25 @@ describe('delivery', () => {
     expect(getAlertedIds()).toEqual([]);
   });
 
+  test('without permission, a notice reaches only the listener', async () => {
+    notifier.checkPermission.mockResolvedValue('blocked');
+
+    await pushFrame(createNoticeFrame());
+
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(getAlertedIds()).toEqual([]);
+  });
+
   test('a withdrawal rewrites the notification without an alert', async () => {
     const notice = createNotice({withdrawnAt: '2027-01-11T09:00:00Z'});
 
     await pushFrame(createNoticeFrame(notice, {shouldAlert: false}));
 
     expect(notifier.updateNotification).toHaveBeenCalledWith(
-      expect.objectContaining({id: notice.id, body: 'The track has withdrawn this notice.'}),
+      expect.objectContaining({
+        id: notice.id,
+        body: 'The track has withdrawn this notice.',
+      }),
     );
     expect(getAlertedIds()).toEqual([]);
   });
@@ -161,7 +182,9 @@ describe('delivery', () => {
     await receiveFrame(READY_FRAME);
 
     expect(listener).toHaveBeenCalledTimes(9);
-    expect(getAlertedIds()).toEqual(changes.slice(-MAX_ALERT_COUNT).map(({notice}) => notice.id));
+    expect(getAlertedIds()).toEqual(
+      changes.slice(-MAX_ALERT_COUNT).map(({notice}) => notice.id),
+    );
   });
 
   test('signing out clears the displayed notifications', async () => {
@@ -198,7 +221,9 @@ describe('the background task', () => {
   });
 
   test('does not refresh tokens after a 401', async () => {
-    server.setRoute('GET /notices/updates', () => createErrorResponse(401, 'unauthenticated'));
+    server.setRoute('GET /notices/updates', () =>
+      createErrorResponse(401, 'unauthenticated'),
+    );
 
     await expect(runBackgroundTask()).rejects.toMatchObject({status: 401});
 
@@ -255,7 +280,9 @@ describe('the connection', () => {
   });
 
   test('is replaced when the catch-up request fails', async () => {
-    server.setRoute('GET /notices/updates', () => createErrorResponse(503, 'service_unavailable'));
+    server.setRoute('GET /notices/updates', () =>
+      createErrorResponse(503, 'service_unavailable'),
+    );
     await closeAndReconnect();
 
     await receiveFrame(READY_FRAME);

@@ -1,9 +1,12 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {createErrorResponse, installFakeServer} from '../../../dev/testing/fakeServer';
+import {
+  createErrorResponse,
+  installFakeServer,
+} from '../../../dev/testing/fakeServer';
 import {createNotice} from '../../../dev/testing/noticeFactories';
-import {renderScreen} from '../../../dev/testing/renderApp';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import {useFeedbackStore} from '../../stores/feedback';
 import {ComposeNoticeScreen} from './ComposeNoticeScreen';
 
@@ -80,7 +83,9 @@ test('closure days are not sent with another category', async () => {
   await sendNotice();
 
   await screen.findByText('Notice sent');
-  expect(getSentBodies()).toMatchObject([{category: 'race', firstDay: null, lastDay: null}]);
+  expect(getSentBodies()).toMatchObject([
+    {category: 'race', firstDay: null, lastDay: null},
+  ]);
 });
 
 test('a retry repeats the first attempt with the same id', async () => {
@@ -104,7 +109,9 @@ test('an edit after a lost answer is reported as not sent', async () => {
 });
 
 test('a refusal by the daily limit keeps the form', async () => {
-  server.setRoute(SEND_ROUTE, () => createErrorResponse(429, 'notice_limit_reached'));
+  server.setRoute(SEND_ROUTE, () =>
+    createErrorResponse(429, 'notice_limit_reached'),
+  );
 
   await sendNotice();
 
@@ -116,5 +123,7 @@ test('sending is disabled with a message while offline', () => {
   act(() => onlineManager.setOnline(false));
 
   expect(screen.getByText(/Sending needs a connection/)).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Send to all riders'})).toBeDisabled();
+  expect(
+    screen.getByRole('button', {name: 'Send to all riders'}),
+  ).toBeDisabled();
 });

@@ -1,9 +1,16 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createFakePush, FAKE_PUSH_TOKEN} from '../../../dev/fakePush';
-import {createErrorResponse, installFakeServer} from '../../../dev/testing/fakeServer';
-import {createInboxPage, createNotice, createNoticeFrame} from '../../../dev/testing/noticeFactories';
-import {renderScreen} from '../../../dev/testing/renderApp';
+import {
+  createErrorResponse,
+  installFakeServer,
+} from '../../../dev/testing/fakeServer';
+import {
+  createInboxPage,
+  createNotice,
+  createNoticeFrame,
+} from '../../../dev/testing/noticeFactories';
+import {renderScreen} from '../../../dev/testing/renderScreen';
 import {createPermission} from '../../../dev/testing/testDevice';
 import {InboxScreen} from './InboxScreen';
 import {useNoticeEffects} from './useNoticeEffects';
@@ -15,7 +22,10 @@ function InboxWithEffects() {
 
 async function renderInbox(device = {}) {
   const page = createInboxPage([createNotice({title: 'Night series'})]);
-  const server = installFakeServer({'GET /notices': () => page, 'PUT /me/push-token': () => null});
+  const server = installFakeServer({
+    'GET /notices': () => page,
+    'PUT /me/push-token': () => null,
+  });
   const pushGateway = device.pushGateway ?? createFakePush();
   await renderScreen(InboxWithEffects, {
     device: {...device, pushGateway},
@@ -40,7 +50,9 @@ test('a pushed notice of a followed track comes first, without a request', async
 
 test('a failed "Mark all read" is reported and undone', async () => {
   const {server} = await renderInbox();
-  server.setRoute('POST /notices/read', () => createErrorResponse(503, 'service_unavailable'));
+  server.setRoute('POST /notices/read', () =>
+    createErrorResponse(503, 'service_unavailable'),
+  );
 
   fireEvent.press(screen.getByRole('button', {name: 'Mark all read'}));
 
@@ -51,17 +63,26 @@ test('a failed "Mark all read" is reported and undone', async () => {
 test.each([
   [false, FAKE_PUSH_TOKEN],
   [true, null],
-])('with isPermissionDenied %s, the server gets the push token %s', async (isPermissionDenied, pushToken) => {
-  const pushGateway = createFakePush({isPermissionDenied});
+])(
+  'with isPermissionDenied %s, the server gets the push token %s',
+  async (isPermissionDenied, pushToken) => {
+    const pushGateway = createFakePush({isPermissionDenied});
 
-  const {server} = await renderInbox({pushGateway});
+    const {server} = await renderInbox({pushGateway});
 
-  await waitFor(() => expect(server.getRequests('PUT /me/push-token')).toMatchObject([{body: {pushToken}}]));
-});
+    await waitFor(() =>
+      expect(server.getRequests('PUT /me/push-token')).toMatchObject([
+        {body: {pushToken}},
+      ]),
+    );
+  },
+);
 
 test('the system asks for permission only when the rider accepts alerts', async () => {
   const requestPermission = jest.fn(async () => 'granted');
-  await renderInbox({notificationPermission: {...createPermission('denied'), requestPermission}});
+  await renderInbox({
+    notificationPermission: {...createPermission('denied'), requestPermission},
+  });
   const button = await screen.findByRole('button', {name: 'Turn on alerts'});
   const earlierCallCount = requestPermission.mock.calls.length;
 
