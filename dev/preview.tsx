@@ -4,6 +4,7 @@ import {createRoot} from 'react-dom/client';
 import {createApiClient} from '../src/api/client';
 import {App} from '../src/App';
 import type {DeviceServices} from '../src/contexts/DeviceServices';
+import {createSocketPushGateway} from '../src/push/socketPushGateway';
 import {deviceControls} from './fakes/deviceControls';
 import {DevicePanel} from './fakes/DevicePanel';
 import {FakeCachedImage, fakeImageCache} from './fakes/FakeCachedImage';
@@ -37,11 +38,7 @@ const device: DeviceServices = {
   imageCache: fakeImageCache,
   links: fakeLinks,
   notificationPermission: fakeNotifier,
-  pushGateway: {
-    register: async () => null,
-    onMessage: () => () => {},
-    onOpen: () => () => {},
-  },
+  pushGateway: createSocketPushGateway({api, notifier: fakeNotifier}),
   MapView: FakeMapView,
   VideoView: FakeVideoView,
   CachedImage: FakeCachedImage,

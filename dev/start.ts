@@ -18,7 +18,7 @@ import {PROJECT_DIRECTORY, PYTHON} from './paths';
 const PORT_VARIABLES = ['API_PORT', 'METRO_PORT', 'PREVIEW_PORT', 'SMTP_PORT'];
 
 const PROCESSES = {
-  api: 'server/.venv/bin/uvicorn --factory berm.main:create_app --host $API_HOST --port $API_PORT --reload --reload-dir server/berm --timeout-graceful-shutdown 2',
+  api: 'server/.venv/bin/uvicorn --factory berm.main:create_app --host $API_HOST --port $API_PORT --reload --reload-dir server/berm --timeout-graceful-shutdown 2 --ws-per-message-deflate false',
   // arq exits with an error when it loses Redis.
   worker:
     'until server/.venv/bin/arq berm.worker.WorkerSettings --custom-log-dict dev.backend.worker_logs.LOG_CONFIG; do sleep 2; done',
