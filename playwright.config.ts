@@ -13,7 +13,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,
-  workers: '50%',
+  workers: 2,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -1,3 +1,4 @@
+import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -18,8 +19,16 @@ export function exitWithError(message: string): never {
   process.exit(1);
 }
 
-export function requireServerPackages(): void {
+/** Runs a module of dev/backend, and exits if it fails. */
+export function runPythonModule(moduleName: string): void {
   if (!fs.existsSync(PYTHON)) {
     exitWithError(`${PYTHON} is missing. Run \`poetry -P server install\`.`);
+  }
+  const {status} = spawnSync(PYTHON, ['-m', `dev.backend.${moduleName}`], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: 'inherit',
+  });
+  if (status !== 0) {
+    process.exit(1);
   }
 }

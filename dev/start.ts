@@ -1,5 +1,4 @@
 /** `npm run dev`: prepares the database, then runs every development process. */
-import {spawnSync} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -7,13 +6,9 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 import getPort from 'get-port';
 
-import {
-  exitWithError,
-  loadEnvironment,
-  requireServerPackages,
-} from './environment';
+import {exitWithError, loadEnvironment, runPythonModule} from './environment';
 import logins from './logins.json';
-import {PROJECT_DIRECTORY, PYTHON} from './paths';
+import {PROJECT_DIRECTORY} from './paths';
 
 const PORT_VARIABLES = ['API_PORT', 'METRO_PORT', 'PREVIEW_PORT', 'SMTP_PORT'];
 
@@ -81,16 +76,9 @@ function printAddresses() {
 
 async function main() {
   loadEnvironment();
-  requireServerPackages();
   await requireFreePorts();
   setServerDefaults();
-
-  const preparation = spawnSync(PYTHON, ['-m', 'dev.backend.prepare'], {
-    stdio: 'inherit',
-  });
-  if (preparation.status !== 0) {
-    process.exit(1);
-  }
+  runPythonModule('prepare');
 
   printAddresses();
   const {result} = concurrently(

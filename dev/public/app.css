@@ -87,7 +87,13 @@ body > [style*='safe-area-inset-top'] {
   padding: 0;
   border: 0;
   background: none;
+  line-height: normal;
   transform: translate(-50%, -50%);
+}
+
+/* Leaflet raises every SVG element, which would cover a pin's icon. */
+.map-marker svg {
+  z-index: auto;
 }
 
 .map-marker.bottom {

@@ -6,11 +6,11 @@ import shutil
 import sys
 from pathlib import Path
 
-from berm.geocoding.gazetteer import replace_gazetteer
-from berm.geocoding.geonames import read_geonames
 from sqlalchemy import text
 
 from berm.database import Base
+from berm.geocoding.gazetteer import replace_gazetteer
+from berm.geocoding.geonames import read_geonames
 from berm.geocoding.models import GazetteerName, GazetteerPlace
 from berm.tracks.catalog import lock_catalog
 from berm.tracks.models import CatalogState

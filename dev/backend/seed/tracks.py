@@ -1,19 +1,19 @@
 """Creates the tracks of tracks.toml."""
 
-import tomllib
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from typing import Literal
 
-from berm.media.storage import store_photo, store_video
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth.models import User
+from berm.media.storage import store_photo, store_video
 from berm.tracks.models import Track, TrackAdmin, TrackStatus
 from berm.tracks.schemas import TrackFields
 from berm.tracks.service import save_track_fields
 from dev.backend.seed.pictures import draw_photo, draw_video
 from dev.backend.seed.schedules import SCHEDULES
+from dev.backend.seed.tables import read_tables
 
 
 class SeedTrack(TrackFields):
@@ -30,9 +30,8 @@ class SeedTrack(TrackFields):
 
 
 def read_seed_tracks() -> list[SeedTrack]:
-    document = tomllib.loads(Path(__file__).with_name("tracks.toml").read_text(encoding="utf-8"))
     seed_tracks = []
-    for index, table in enumerate(document["tracks"]):
+    for index, table in enumerate(read_tables("tracks")):
         defaults: dict[str, object] = {"hours": SCHEDULES[table.get("schedule", "unknown")]}
         if table.get("admin") != "none":
             defaults |= {
