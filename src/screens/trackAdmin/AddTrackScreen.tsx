@@ -1,0 +1,5 @@
+import {TrackForm} from './form/TrackForm';
+
+export function AddTrackScreen() {
+  return <TrackForm initialTrack={null} />;
+}

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components/Banner';
+
+export function RejectionBanner({reason}: {reason?: string | null}) {
+  const {t} = useTranslation();
+  if (!reason) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="error"
+      icon="message-alert-outline"
+      message={t('trackAdmin.rejectionTitle')}
+      detail={reason}
+    />
+  );
+}
