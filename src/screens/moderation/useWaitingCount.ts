@@ -1,3 +1,6 @@
+import {useModerationCounts} from '../../api/moderation';
+
+/** The number on the Moderation tab's badge. */
 export function useWaitingCount(): number {
-  return 0;
+  return useModerationCounts().data?.totalCount ?? 0;
 }

@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+
+import {useTrackDetail} from '../../../api/trackDetail';
+import type {Schemas} from '../../../api/types';
+import {Card} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {QueryFallback} from '../../../components/QueryFallback';
+import {SkeletonCards} from '../../../components/Skeleton';
+import {TrackContact} from '../../../components/trackProfile/TrackContact';
+import {TrackDescription} from '../../../components/trackProfile/TrackDescription';
+import {TrackInfo} from '../../../components/trackProfile/TrackInfo';
+import {TrackVideo} from '../../../components/trackProfile/TrackVideo';
+import {formatCoordinates} from '../../../domain/coordinateText';
+import {NearbyTracks} from '../../trackAdmin/position/NearbyTracks';
+import {PinMapPreview} from '../../trackAdmin/position/PinMap';
+
+/** Everything that riders will see of a track, with its possible duplicates. */
+export function TrackReview({track}: {track: Schemas['ModerationTrack']}) {
+  const {t} = useTranslation();
+  const query = useTrackDetail(track.id);
+  const detail = query.data;
+  return (
+    <>
+      <NearbyTracks
+        position={track}
+        trackId={track.id}
+        hint={t('moderation.track.duplicateHint')}
+      />
+      <Card isFlush>
+        <PinMapPreview type={track.type} position={track} />
+        <ListRow icon="map-marker" title={formatCoordinates(track)} />
+      </Card>
+      {detail ? (
+        <Card>
+          <TrackDescription description={detail.description} />
+          <TrackInfo track={detail} />
+          <TrackContact track={detail} />
+          <TrackVideo videoKey={detail.videoKey} />
+        </Card>
+      ) : (
+        <QueryFallback
+          isInline
+          query={query}
+          skeleton={<SkeletonCards count={2} />}
+        />
+      )}
+    </>
+  );
+}
