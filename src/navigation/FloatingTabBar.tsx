@@ -7,8 +7,9 @@ import {CountBadge, formatBadgeCount} from '../components/CountBadge';
 import {Icon, type IconName} from '../components/Icon';
 import {useTabBarOffset} from '../components/ScrollScreen';
 import {Touchable} from '../components/Touchable';
-import {createStyles} from '../theme';
+import {createStyles, sizes} from '../theme';
 import type {TabRoutes} from './routes';
+import {TabBarScrim} from './TabBarScrim';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Tracks: 'flag-checkered',
@@ -28,57 +29,60 @@ export function FloatingTabBar({
   const bottom = useTabBarOffset();
 
   return (
-    <View role="tablist" style={[styles.bar, {bottom}]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const label = t(`common.tabs.${name}`);
-        const count = Number(descriptors[route.key].options.tabBarBadge ?? 0);
-        const isSelected = index === state.index;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            aria-label={
-              count > 0
-                ? t('common.tabWithCount', {
-                    label,
-                    badge: formatBadgeCount(count),
-                  })
-                : label
-            }
-            onPress={() => {
-              // useScrollToTop listens for this event.
-              navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(name);
-            }}
-            style={styles.tab}>
-            <View style={[styles.disc, isSelected && styles.selectedDisc]}>
-              <Icon
-                name={TAB_ICONS[name]}
-                color={isSelected ? 'brand' : 'text'}
-              />
-              <CountBadge count={count} style={styles.badge} />
-            </View>
-            <AppText
-              variant="pill"
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={!isSelected && styles.idleLabel}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <TabBarScrim height={bottom + sizes.tabBar} />
+      <View role="tablist" style={[styles.bar, {bottom}]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const label = t(`common.tabs.${name}`);
+          const count = Number(descriptors[route.key].options.tabBarBadge ?? 0);
+          const isSelected = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={
+                count > 0
+                  ? t('common.tabWithCount', {
+                      label,
+                      badge: formatBadgeCount(count),
+                    })
+                  : label
+              }
+              onPress={() => {
+                // useScrollToTop listens for this event.
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              }}
+              style={styles.tab}>
+              <View style={[styles.disc, isSelected && styles.selectedDisc]}>
+                <Icon
+                  name={TAB_ICONS[name]}
+                  color={isSelected ? 'brand' : 'text'}
+                />
+                <CountBadge count={count} style={styles.badge} />
+              </View>
+              <AppText
+                variant="pill"
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={!isSelected && styles.idleLabel}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
-const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => ({
+const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
   bar: {
     position: 'absolute',
     left: spacing.md,

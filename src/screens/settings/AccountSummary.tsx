@@ -18,7 +18,9 @@ export function AccountSummary() {
     <View style={styles.row}>
       <Avatar name={displayName} isLarge />
       <View style={styles.texts}>
-        <AppText variant="heading">{displayName}</AppText>
+        <AppText variant="heading" numberOfLines={2}>
+          {displayName}
+        </AppText>
         <AppText variant="secondary" color="textMuted" numberOfLines={1}>
           {email}
         </AppText>
