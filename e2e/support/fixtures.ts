@@ -28,7 +28,6 @@ async function providePhone(
 
 export const test = base.extend<TestFixtures, {stack: Stack}>({
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a pattern.
     async ({}, provide) => {
       const stack = await startStack();
       await provide(stack);

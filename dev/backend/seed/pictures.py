@@ -14,10 +14,10 @@ from PIL import Image
 from berm.tracks.models import TrackType
 
 TEMPLATE = Template(Path(__file__).with_name("picture.svg.jinja").read_text(encoding="utf-8"))
-PHOTO_WIDTH = 1000
-VIDEO_WIDTH, VIDEO_HEIGHT = 640, 384
+PHOTO_WIDTH = 800
+VIDEO_WIDTH, VIDEO_HEIGHT = 480, 288
 VIDEO_FRAME_RATE = 15
-VIDEO_FRAME_COUNT = 45
+VIDEO_FRAME_COUNT = 30
 
 
 class Palette(NamedTuple):
