@@ -35,6 +35,8 @@ async function renderInbox(device = {}) {
   return {server, pushGateway};
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a pushed notice of a followed track comes first, without a request', async () => {
   const {server, pushGateway} = await renderInbox();
   const requestCount = server.getRequests('GET /notices').length;
