@@ -108,6 +108,11 @@ export class Backend {
     });
   }
 
+  /** Runs `berm import-tracks` on a file with this content. */
+  async importTracks(csvText: string): Promise<void> {
+    await this.callControl('/imports', {csvText});
+  }
+
   /** Returns the mail that the SMTP listener has received for `email`. */
   async getMail(email: string): Promise<Mail[]> {
     const messages: Mail[] = await this.callControl('/mail');

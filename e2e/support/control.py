@@ -9,6 +9,7 @@ import json
 import os
 import sys
 from contextlib import suppress
+from tempfile import NamedTemporaryFile
 from uuid import UUID, uuid4
 
 import uvicorn
@@ -30,7 +31,7 @@ from dev.backend.mail import get_plain_text
 from dev.backend.seed.accounts import LOGINS
 from dev.backend.services import require_services
 
-from .data import DataResetter
+from .data import DataResetter, import_track_file
 from .server import delete_redis_keys, run_server
 from .sockets import get_socket_url, open_listening_socket
 
@@ -45,6 +46,10 @@ class ResetRequest(RequestModel):
 
 class SignInRequest(RequestModel):
     email: str
+
+
+class ImportRequest(RequestModel):
+    csv_text: str
 
 
 class UserRequest(RequestModel):
@@ -98,6 +103,13 @@ async def create_track(request: TrackRequest):
         if request.admin_id:
             session.add(TrackAdmin(track_id=track.id, user_id=request.admin_id))
     return {"id": track.id, "name": track.name, "lat": track.lat, "lng": track.lng}
+
+
+@app.post("/imports")
+async def import_tracks(request: ImportRequest):
+    with NamedTemporaryFile(suffix=".csv", buffering=0) as file:
+        file.write(request.csv_text.encode())
+        await import_track_file(file.name)
 
 
 @app.post("/mail")

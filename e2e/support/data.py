@@ -37,13 +37,13 @@ def read_test_places():
     ]
 
 
-async def import_track_file():
+async def import_track_file(path):
     command = Path(sys.executable).with_name("berm")
     process = await asyncio.create_subprocess_exec(
-        command, "import-tracks", TRACK_FILE, stdout=asyncio.subprocess.DEVNULL
+        command, "import-tracks", path, stdout=asyncio.subprocess.DEVNULL
     )
     if await process.wait() != 0:
-        raise RuntimeError(f"berm import-tracks failed for TRACK_FILE={TRACK_FILE}")
+        raise RuntimeError(f"berm import-tracks failed for path={path}")
 
 
 class DataResetter:
@@ -71,7 +71,7 @@ class DataResetter:
         async with self.database.begin() as session:
             await write_seed(session, self.media_directory)
         if TRACK_FILE:
-            await import_track_file()
+            await import_track_file(TRACK_FILE)
         await self._save_snapshot()
 
     async def _save_snapshot(self):
