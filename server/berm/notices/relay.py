@@ -115,9 +115,9 @@ class NoticeRelay:
             try:
                 if subscribers:
                     await self._queue_frames(subscribers, with_heartbeat=with_heartbeat)
-            except Exception:
+            except Exception as error:
                 # The positions are unchanged, so the next attempt finds the same changes.
-                logger.exception("The notice relay failed to read the changes")
+                logger.error("The notice relay failed to read the changes: %r", error)
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
                 self._change_signal.set()
 
@@ -157,10 +157,12 @@ class NoticeRelay:
 async def run_relay(app: FastAPI, resources: Resources) -> AsyncIterator[None]:
     relay = app.state.notice_relay = NoticeRelay(resources)
     loops = (relay.receive_signals, relay.schedule_heartbeats, relay.dispatch_frames)
-    tasks = [asyncio.create_task(run_loop()) for run_loop in loops]
+    tasks = {asyncio.create_task(run_loop()) for run_loop in loops}
     try:
         yield
     finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.wait(tasks)
+        # Python 3.11's `asyncio.wait_for`, which the clients use, can swallow a cancellation.
+        while tasks:
+            for task in tasks:
+                task.cancel()
+            _, tasks = await asyncio.wait(tasks, timeout=RETRY_DELAY_SECONDS)
