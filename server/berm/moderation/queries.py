@@ -55,10 +55,14 @@ SELECT_TRACKS = select(
 IS_PENDING = Track.status == TrackStatus.PENDING
 IS_ORPHANED = Track.orphaned_at.is_not(None) & (Track.status == TrackStatus.PUBLISHED)
 
-SEARCH_WORD = func.unnest(bindparam("words", type_=ARRAY(Text))).column_valued()
-SEARCH_PATTERNS = select(func.concat("%", normalize_search_text(SEARCH_WORD), "%"))
-MATCHES_WORDS = normalize_search_text(func.concat_ws(" ", Track.name, Track.locality)).like(
-    all_(func.array(SEARCH_PATTERNS.scalar_subquery()))
+WORDS = bindparam("words", type_=ARRAY(Text))
+WORD_PATTERNS = select(
+    func.concat("%", normalize_search_text(func.unnest(WORDS).column_valued()), "%")
+).scalar_subquery()
+SEARCHED_TEXT = normalize_search_text(func.concat_ws(" ", Track.name, Track.locality))
+# The first condition saves normalizing every name for an empty query.
+MATCHES_WORDS = or_(
+    func.cardinality(WORDS) == 0, SEARCHED_TEXT.like(all_(func.array(WORD_PATTERNS)))
 )
 STATUS = bindparam("status", type_=Track.status.type)
 
@@ -98,7 +102,6 @@ async def count_waiting_items(session: AsyncSession) -> ModerationCounts:
 
 
 async def get_track(session: AsyncSession, track_id: UUID) -> ModerationTrack:
-    await session.flush()
     row = (await session.execute(SELECT_TRACKS.where(Track.id == track_id))).first()
     if row is None:
         raise TrackNotFoundError(track_id)

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, any_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, Uuid, all_, bindparam, exists, func, or_, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +12,7 @@ from berm.auth.models import User
 from berm.cursors import CursorCodec, SequenceNumber
 from berm.notices.models import InboxState, NoticeCategory, NoticeRead, TrackNotice
 from berm.notices.queries import SELECT_NOTICES
-from berm.notices.schemas import InboxNotice, InboxPage, InboxStatus
+from berm.notices.schemas import InboxPage, InboxStatus
 from berm.notices.sequences import LATEST_SEQUENCE, convert_to_sequence
 from berm.pagination import PAGE_SIZE, Paginator
 from berm.tracks.models import Follow
@@ -44,16 +44,7 @@ IS_UNREAD = (
     & ~HAS_READ_ROW
 )
 CATEGORY = bindparam("category", type_=TrackNotice.category.type)
-MATCHES_CATEGORY = or_(TrackNotice.category == CATEGORY, CATEGORY.is_(None))
 
-SELECT_FOLLOWED_IDS = (
-    select(TrackNotice.id)
-    .join(Follow, (Follow.track_id == TrackNotice.track_id) & (Follow.user_id == READER_ID))
-    .where(IS_IN_INBOX, MATCHES_CATEGORY, TrackNotice.sent_at > func.now() - FOLLOWED_PERIOD)
-    .order_by(TrackNotice.sent_at.desc())
-    .limit(MAX_FOLLOWED_COUNT)
-    .correlate(None)
-)
 SELECT_UNREAD_IDS = (
     select(TrackNotice.id).where(IS_IN_INBOX, IS_UNREAD).order_by(TrackNotice.sequence.desc())
 )
@@ -63,39 +54,59 @@ SELECT_STATUS = select(
     .label("unread_count"),
     LATEST_SEQUENCE.label("latest_sequence"),
 )
-SELECT_STATUS_AND_FOLLOWED_IDS = SELECT_STATUS.add_columns(
-    func.array(SELECT_FOLLOWED_IDS.scalar_subquery()).label("followed_ids")
-)
 
-SELECT_INBOX_NOTICES = SELECT_NOTICES.add_columns((~IS_UNREAD).label("is_read"))
-IS_FOLLOWED = TrackNotice.id == any_(bindparam("followed_ids", type_=ARRAY(Uuid)))
-SELECT_FOLLOWED = SELECT_INBOX_NOTICES.where(IS_FOLLOWED).order_by(TrackNotice.sequence.desc())
-
-other_notices = Paginator(
-    SELECT_INBOX_NOTICES.where(IS_IN_INBOX, MATCHES_CATEGORY, ~IS_FOLLOWED.self_group()),
-    [TrackNotice.sequence],
-    codec=CursorCodec(tuple[SequenceNumber]),
-    descending=True,
+SELECT_INBOX = SELECT_NOTICES.add_columns((~IS_UNREAD).label("is_read")).where(IS_IN_INBOX)
+FOLLOWED = (
+    SELECT_INBOX.join(Follow, Follow.track_id == TrackNotice.track_id)
+    .where(
+        Follow.user_id == READER_ID,
+        TrackNotice.sent_at > func.now() - FOLLOWED_PERIOD,
+        or_(TrackNotice.category == CATEGORY, CATEGORY.is_(None)),
+    )
+    .order_by(TrackNotice.sent_at.desc())
+    .limit(MAX_FOLLOWED_COUNT)
+    .subquery()
 )
+STATUS = SELECT_STATUS.subquery()
+# One round trip. Without followed notices, it has one row in which their columns are null.
+SELECT_STATUS_AND_FOLLOWED = (
+    select(STATUS, FOLLOWED)
+    .outerjoin_from(STATUS, FOLLOWED, true())
+    .order_by(FOLLOWED.c.sequence.desc())
+)
+IS_NOT_FOLLOWED = TrackNotice.id != all_(bindparam("followed_ids", type_=ARRAY(Uuid)))
+
+
+def create_inbox_paginator(*conditions: ColumnElement[bool]) -> Paginator:
+    return Paginator(
+        SELECT_INBOX.where(IS_NOT_FOLLOWED, *conditions),
+        [TrackNotice.sequence],
+        codec=CursorCodec(tuple[SequenceNumber]),
+        descending=True,
+    )
+
+
+# Separate statements, so that each has a plan for its own index.
+all_notices = create_inbox_paginator()
+category_notices = create_inbox_paginator(TrackNotice.category == CATEGORY)
 
 
 async def list_inbox(
     session: AsyncSession, user_id: UUID, category: NoticeCategory | None, cursor: str | None
 ) -> InboxPage:
     parameters = {"reader_id": user_id, "category": category}
-    status = (await session.execute(SELECT_STATUS_AND_FOLLOWED_IDS, parameters)).one()
-    parameters["followed_ids"] = status.followed_ids
-    followed = []
-    if status.followed_ids and not cursor:
-        followed_rows = await session.execute(SELECT_FOLLOWED, parameters)
-        followed = [InboxNotice.model_validate(row._asdict()) for row in followed_rows]
-    rows, next_cursor = await other_notices.load_page(session, cursor, parameters)
+    status_rows = (await session.execute(SELECT_STATUS_AND_FOLLOWED, parameters)).all()
+    followed = [row for row in status_rows if row.id]
+    paginator = category_notices if category else all_notices
+    rows, next_cursor = await paginator.load_page(
+        session, cursor, {**parameters, "followed_ids": [row.id for row in followed]}
+    )
     return InboxPage(
-        followed=followed,
-        items=[InboxNotice.model_validate(row._asdict()) for row in rows],
+        followed=[] if cursor else [row._asdict() for row in followed],
+        items=[row._asdict() for row in rows],
         next_cursor=next_cursor,
-        unread_count=status.unread_count,
-        latest_sequence=status.latest_sequence,
+        unread_count=status_rows[0].unread_count,
+        latest_sequence=status_rows[0].latest_sequence,
     )
 
 

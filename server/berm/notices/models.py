@@ -29,6 +29,7 @@ class TrackNotice(Base):
             "last_day IS NULL OR (first_day IS NOT NULL AND first_day <= last_day)", "day_order"
         ),
         Index(None, "track_id", "sent_at"),
+        Index(None, "category", "sequence"),
         Index("ix_notices_uncounted", "id", postgresql_where=text("recipient_count IS NULL")),
     )
 

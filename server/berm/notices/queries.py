@@ -17,11 +17,13 @@ from berm.tracks.models import Track
 NOTICE_LIMIT = 3
 NOTICE_LIMIT_WINDOW = timedelta(hours=24)
 
-SELECT_NOTICES = select(*TrackNotice.__table__.columns, Track.name.label("track_name")).join_from(
-    TrackNotice, Track
-)
+# The columns of the Notice schema.
+SELECT_NOTICES = select(
+    *(column for column in TrackNotice.__table__.columns if column.key in Notice.model_fields),
+    Track.name.label("track_name"),
+).join_from(TrackNotice, Track)
 READ_COUNT = select(func.count()).where(NoticeRead.notice_id == TrackNotice.id).label("read_count")
-SELECT_SENT_NOTICES = SELECT_NOTICES.add_columns(READ_COUNT)
+SELECT_SENT_NOTICES = SELECT_NOTICES.add_columns(TrackNotice.recipient_count, READ_COUNT)
 
 IS_OF_TRACK = TrackNotice.track_id == bindparam("track_id")
 PAGE_KEY = (TrackNotice.sent_at, TrackNotice.id)

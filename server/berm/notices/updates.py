@@ -21,7 +21,9 @@ UPDATES_PAGE_SIZE = 100
 CATCH_UP_PERIOD = timedelta(days=7)
 
 SELECT_CHANGES = (
-    SELECT_NOTICES.add_columns(CatalogEntry.summary_json)
+    SELECT_NOTICES.add_columns(
+        TrackNotice.change_sequence, TrackNotice.sender_id, CatalogEntry.summary_json
+    )
     .outerjoin(CatalogEntry, CatalogEntry.track_id == TrackNotice.track_id)
     .where(TrackNotice.change_sequence > bindparam("after"))
     .order_by(TrackNotice.change_sequence)

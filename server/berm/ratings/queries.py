@@ -60,7 +60,7 @@ async def list_ratings(
         raise access.TrackNotFoundError(track_id)
     rows, next_cursor = await visible_ratings.load_page(session, cursor, parameters)
     return RatingPage(
-        items=[Rating.model_validate(row._asdict()) for row in rows],
+        items=[row._asdict() for row in rows],
         next_cursor=next_cursor,
         distribution=overview.distribution,
         own_rating=Rating.model_validate(overview._asdict()) if overview.id else None,

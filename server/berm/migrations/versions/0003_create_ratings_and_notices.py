@@ -126,6 +126,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("sequence", name=op.f("uq_notices_sequence")),
     )
     op.create_index(
+        op.f("ix_notices_category_sequence"), "notices", ["category", "sequence"], unique=False
+    )
+    op.create_index(
         op.f("ix_notices_change_sequence"), "notices", ["change_sequence"], unique=False
     )
     op.create_index(op.f("ix_notices_sender_id"), "notices", ["sender_id"], unique=False)
