@@ -2,7 +2,6 @@ export const trackDetail = {
   sheetLabel: 'Track details',
   share: 'Share',
   shareFailed: 'This track couldn’t be shared. Try again.',
-  straightLine: 'straight line',
   directions: 'Directions',
   readMore: 'Read more',
   showLess: 'Show less',

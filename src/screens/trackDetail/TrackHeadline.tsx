@@ -38,7 +38,7 @@ export function TrackHeadline({track}: {track: SheetTrack}) {
                 {distanceLabel}
               </AppText>
               <AppText variant="caption" color="textMuted">
-                {t('trackDetail.straightLine')}
+                {t('tracks.straightLine')}
               </AppText>
             </View>
           )}
