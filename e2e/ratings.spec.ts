@@ -1,14 +1,23 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
-import {closeTrackSheet, getTrackCard, openTrackSheet, rateTrack} from './support/trackSheet';
+import {
+  closeTrackSheet,
+  getTrackCard,
+  openTrackSheet,
+  rateTrack,
+} from './support/trackSheet';
 
 async function saveStars(page: Page, label: string) {
   await page.getByRole('radio', {name: label}).click();
   await page.getByRole('button', {name: 'Save rating'}).click();
 }
 
-test('check 8: editing 4 stars to 2 keeps one rating, with an average of 2.0', async ({backend, phone, page}) => {
+test('check 8: editing 4 stars to 2 keeps one rating, with an average of 2.0', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   await phone.signIn(await backend.createUser());
   const sheet = await openTrackSheet(page, track.name);
@@ -23,7 +32,11 @@ test('check 8: editing 4 stars to 2 keeps one rating, with an average of 2.0', a
   await expect(sheet.getByText('1 rating', {exact: true})).toBeVisible();
 });
 
-test('updates the list’s card without waiting for a sync', async ({backend, phone, page}) => {
+test('updates the list’s card without waiting for a sync', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   await phone.signIn(await backend.createUser());
   const sheet = await openTrackSheet(page, track.name);
@@ -50,7 +63,11 @@ test('deletes the rider’s own rating', async ({backend, phone, page}) => {
   await expect(sheet.getByText('No ratings yet')).toBeVisible();
 });
 
-test('keeps the comment after a failed save, and saves it on Retry', async ({backend, phone, page}) => {
+test('keeps the comment after a failed save, and saves it on Retry', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   await phone.signIn(await backend.createUser());
   const sheet = await openTrackSheet(page, track.name);
@@ -63,7 +80,9 @@ test('keeps the comment after a failed save, and saves it on Retry', async ({bac
 
   await page.getByRole('button', {name: 'Retry'}).click();
 
-  await expect(sheet.getByRole('article', {name: 'Your rating'})).toContainText('Perfect dirt.');
+  await expect(sheet.getByRole('article', {name: 'Your rating'})).toContainText(
+    'Perfect dirt.',
+  );
 });
 
 test.describe('another rider’s rating', () => {
@@ -73,17 +92,24 @@ test.describe('another rider’s rating', () => {
     await rateTrack(author, track, {stars: 1, comment: 'Buy cheap tyres!'});
     await phone.signIn(await backend.createUser());
     await openTrackSheet(page, track.name);
-    await page.getByRole('button', {name: 'Options for the rating by Dani'}).click();
+    await page
+      .getByRole('button', {name: 'Options for the rating by Dani'})
+      .click();
   });
 
-  test('reaches the moderators when it is reported', async ({backend, page}) => {
+  test('reaches the moderators when it is reported', async ({
+    backend,
+    page,
+  }) => {
     const moderator = await backend.createUser({role: 'platform_admin'});
 
     await page.getByRole('button', {name: 'Report', exact: true}).click();
     await page.getByRole('button', {name: 'Send report'}).click();
 
     await expect(page.getByText('A moderator will take a look')).toBeVisible();
-    expect((await moderator.api.GET('/moderation/reports')).data?.items).toMatchObject([{rating: {comment: 'Buy cheap tyres!'}}]);
+    expect(
+      (await moderator.api.GET('/moderation/reports')).data?.items,
+    ).toMatchObject([{rating: {comment: 'Buy cheap tyres!'}}]);
   });
 
   test('disappears when its author is hidden', async ({page}) => {

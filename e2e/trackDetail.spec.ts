@@ -12,17 +12,27 @@ import {
 const POSITION = {lat: 40.6216, lng: -3.7309};
 
 test.describe('directions', () => {
-  test('check 7: opens the map app with the track as the destination', async ({backend, phone, page}) => {
+  test('check 7: opens the map app with the track as the destination', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     const track = await backend.createTrack(POSITION);
     await phone.signIn(await backend.createUser());
     const sheet = await openTrackSheet(page, track.name);
 
     await sheet.getByRole('button', {name: 'Directions'}).click();
 
-    await expect.poll(() => phone.getOpenedUrls()).toEqual(['geo:0,0?q=40.6216,-3.7309']);
+    await expect
+      .poll(() => phone.getOpenedUrls())
+      .toEqual(['geo:0,0?q=40.6216,-3.7309']);
   });
 
-  test('opens the browser when the phone has no map app', async ({backend, phone, page}) => {
+  test('opens the browser when the phone has no map app', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     const track = await backend.createTrack(POSITION);
     await phone.changeSettings({hasMapApp: false});
     await phone.signIn(await backend.createUser());
@@ -30,13 +40,24 @@ test.describe('directions', () => {
 
     await sheet.getByRole('button', {name: 'Directions'}).click();
 
-    await expect.poll(() => phone.getOpenedUrls()).toEqual(['https://www.google.com/maps/dir/?api=1&destination=40.6216,-3.7309']);
+    await expect
+      .poll(() => phone.getOpenedUrls())
+      .toEqual([
+        'https://www.google.com/maps/dir/?api=1&destination=40.6216,-3.7309',
+      ]);
   });
 });
 
 test.describe('editing', () => {
-  test('check 11: a rider sees no Edit button', async ({backend, phone, page}) => {
-    const track = await backend.createTrack({admin: await backend.createUser(), description: 'Red loam.'});
+  test('check 11: a rider sees no Edit button', async ({
+    backend,
+    phone,
+    page,
+  }) => {
+    const track = await backend.createTrack({
+      admin: await backend.createUser(),
+      description: 'Red loam.',
+    });
     await phone.signIn(await backend.createUser());
 
     const sheet = await openTrackSheet(page, track.name);
@@ -46,21 +67,34 @@ test.describe('editing', () => {
   });
 
   test('check 11: the server refuses a rider’s update', async ({backend}) => {
-    const track = await backend.createTrack({admin: await backend.createUser()});
+    const track = await backend.createTrack({
+      admin: await backend.createUser(),
+    });
     const {api} = await backend.createUser();
     const params = {path: {track_id: track.id}};
     const {data: original} = await api.GET('/tracks/{track_id}', {params});
 
     const {response} = await api.PUT('/tracks/{track_id}', {
       params,
-      body: {name: 'Renamed', type: 'enduro', ...POSITION, version: original!.version},
+      body: {
+        name: 'Renamed',
+        type: 'enduro',
+        ...POSITION,
+        version: original!.version,
+      },
     });
 
     expect(response.status).toBe(403);
-    expect((await api.GET('/tracks/{track_id}', {params})).data).toEqual(original);
+    expect((await api.GET('/tracks/{track_id}', {params})).data).toEqual(
+      original,
+    );
   });
 
-  test('check 11: the track’s administrator sees Edit', async ({backend, phone, page}) => {
+  test('check 11: the track’s administrator sees Edit', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     const admin = await backend.createUser();
     const track = await backend.createTrack({admin});
     await phone.signIn(admin);
@@ -99,7 +133,11 @@ test.describe('a complete profile', () => {
     await expect(sheet).toHaveText(new RegExp(expectedTexts.join('.*'), 's'));
   });
 
-  test('plays the video on Retry after it failed to load', async ({backend, phone, page}) => {
+  test('plays the video on Retry after it failed to load', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     await phone.signIn(await backend.getSeedUser('rider'));
     const sheet = await openTrackSheet(page, 'Valle Rojo');
     const restoreMedia = await phone.failRequests('GET /media/*');
@@ -111,17 +149,27 @@ test.describe('a complete profile', () => {
     await sheet.getByRole('button', {name: 'Retry'}).click();
 
     const video = sheet.frameLocator('iframe').getByLabel('Onboard lap');
-    await expect.poll(() => video.evaluate((element: HTMLVideoElement) => element.currentTime)).toBeGreaterThan(0);
+    await expect
+      .poll(() =>
+        video.evaluate((element: HTMLVideoElement) => element.currentTime),
+      )
+      .toBeGreaterThan(0);
   });
 
-  test('opens offline with hours, price and phone, though never opened before', async ({backend, phone, page}) => {
+  test('opens offline with hours, price and phone, though never opened before', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     await phone.signIn(await backend.getSeedUser('rider'));
     await expect(getTrackCard(page, 'Valle Rojo')).toHaveAccessibleName(/Open/);
     await phone.goOffline();
 
     const sheet = await openTrackSheet(page, 'Valle Rojo');
 
-    await expect(sheet.getByText('Offline – data may be outdated')).toBeVisible();
+    await expect(
+      sheet.getByText('Offline – data may be outdated'),
+    ).toBeVisible();
     await expect(sheet.getByText(/^€20 a day/)).toBeVisible();
     await expect(sheet.getByText(/^Today: /)).toBeVisible();
     await expect(sheet.getByRole('button', {name: /Call$/})).toBeEnabled();
@@ -129,11 +177,19 @@ test.describe('a complete profile', () => {
   });
 });
 
-test('shows a track that was opened before in full after an offline restart', async ({backend, phone, page}) => {
+test('shows a track that was opened before in full after an offline restart', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack({description: 'Red loam.'});
   await phone.signIn(await backend.createUser());
   await openTrackSheet(page, track.name);
-  await expect.poll(async () => JSON.stringify(await page.context().storageState({indexedDB: true}))).toContain('Red loam.');
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({indexedDB: true})),
+    )
+    .toContain('Red loam.');
   await phone.goOffline();
   await phone.openApp();
 
@@ -142,7 +198,11 @@ test('shows a track that was opened before in full after an offline restart', as
   await expect(sheet.getByText('Red loam.')).toBeVisible();
 });
 
-test('marks the card of a track that the rider follows', async ({backend, phone, page}) => {
+test('marks the card of a track that the rider follows', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   await phone.signIn(await backend.createUser());
   const sheet = await openTrackSheet(page, track.name);
@@ -150,10 +210,16 @@ test('marks the card of a track that the rider follows', async ({backend, phone,
   await sheet.getByRole('switch', {name: 'Follow'}).click();
   await closeTrackSheet(page);
 
-  await expect(getTrackCard(page, track.name)).toHaveAccessibleName(/Following/);
+  await expect(getTrackCard(page, track.name)).toHaveAccessibleName(
+    /Following/,
+  );
 });
 
-test('sends a reported problem to the moderators', async ({backend, phone, page}) => {
+test('sends a reported problem to the moderators', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   const moderator = await backend.createUser({role: 'platform_admin'});
   await phone.signIn(await backend.createUser());
@@ -165,12 +231,22 @@ test('sends a reported problem to the moderators', async ({backend, phone, page}
   await page.getByRole('button', {name: 'Send report'}).click();
 
   await expect(page.getByText('A moderator will take a look')).toBeVisible();
-  expect((await moderator.api.GET('/moderation/reports')).data?.items).toMatchObject([
-    {track: {id: track.id}, reason: 'wrong_position', message: 'The gate is 2 km north.'},
+  expect(
+    (await moderator.api.GET('/moderation/reports')).data?.items,
+  ).toMatchObject([
+    {
+      track: {id: track.id},
+      reason: 'wrong_position',
+      message: 'The gate is 2 km north.',
+    },
   ]);
 });
 
-test('shows that a claim is waiting once it is sent', async ({backend, phone, page}) => {
+test('shows that a claim is waiting once it is sent', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   await phone.signIn(await backend.createUser());
   const sheet = await openTrackSheet(page, track.name);
@@ -183,7 +259,12 @@ test('shows that a claim is waiting once it is sent', async ({backend, phone, pa
 });
 
 test.describe('links', () => {
-  test('shares a page that links back to the track', async ({backend, phone, page, secondPhone}) => {
+  test('shares a page that links back to the track', async ({
+    backend,
+    phone,
+    page,
+    secondPhone,
+  }) => {
     const track = await backend.createTrack();
     await phone.signIn(await backend.createUser());
     const sheet = await openTrackSheet(page, track.name);
@@ -192,10 +273,16 @@ test.describe('links', () => {
     const [sharedUrl] = (await phone.getDeviceState()).sharedUrls;
     await secondPhone.page.goto(sharedUrl);
 
-    await expect(secondPhone.page.getByRole('link', {name: 'Open in Berm'})).toHaveAttribute('href', getTrackLink(track));
+    await expect(
+      secondPhone.page.getByRole('link', {name: 'Open in Berm'}),
+    ).toHaveAttribute('href', getTrackLink(track));
   });
 
-  test('opens the linked track after sign-in', async ({backend, phone, page}) => {
+  test('opens the linked track after sign-in', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     const track = await backend.createTrack();
     const rider = await backend.createUser();
     await phone.openApp(getTrackLink(track));
@@ -205,21 +292,36 @@ test.describe('links', () => {
     await page.getByRole('button', {name: 'Sign in'}).click();
     await page.getByRole('button', {name: 'Use my location'}).click();
 
-    await expect(getTrackSheet(page).getByRole('heading', {name: track.name})).toBeVisible();
+    await expect(
+      getTrackSheet(page).getByRole('heading', {name: track.name}),
+    ).toBeVisible();
   });
 
-  test('replaces the open track with the linked one', async ({backend, phone, page}) => {
+  test('replaces the open track with the linked one', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     const openTrack = await backend.createTrack();
-    const linkedTrack = await backend.createTrack({name: 'Pinar Alto', distanceKm: 12});
+    const linkedTrack = await backend.createTrack({
+      name: 'Pinar Alto',
+      distanceKm: 12,
+    });
     await phone.signIn(await backend.createUser());
     const sheet = await openTrackSheet(page, openTrack.name);
 
     await phone.openLink(getTrackLink(linkedTrack));
 
-    await expect(sheet.getByRole('heading', {name: 'Pinar Alto'})).toBeVisible();
+    await expect(
+      sheet.getByRole('heading', {name: 'Pinar Alto'}),
+    ).toBeVisible();
   });
 
-  test('says that an unknown track is not listed', async ({backend, phone, page}) => {
+  test('says that an unknown track is not listed', async ({
+    backend,
+    phone,
+    page,
+  }) => {
     await phone.signIn(await backend.createUser());
 
     await phone.openLink(getTrackLink({id: randomUUID()}));
@@ -228,12 +330,18 @@ test.describe('links', () => {
   });
 });
 
-test('drops the card of an archived track once its sheet finds it gone', async ({backend, phone, page}) => {
+test('drops the card of an archived track once its sheet finds it gone', async ({
+  backend,
+  phone,
+  page,
+}) => {
   const track = await backend.createTrack();
   const moderator = await backend.createUser({role: 'platform_admin'});
   await phone.signIn(await backend.createUser());
   await expect(getTrackCard(page, track.name)).toBeVisible();
-  await moderator.api.POST('/moderation/tracks/{track_id}/archival', {params: {path: {track_id: track.id}}});
+  await moderator.api.POST('/moderation/tracks/{track_id}/archival', {
+    params: {path: {track_id: track.id}},
+  });
 
   await getTrackCard(page, track.name).click();
   await expect(page.getByText('This track isn’t listed')).toBeVisible();

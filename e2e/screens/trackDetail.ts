@@ -7,17 +7,28 @@ import {createDailyHours} from '../../dev/testing/trackFactories';
 import type {Backend} from '../support/Backend';
 import type {Phone} from '../support/Phone';
 import {expect, scene} from '../support/scenes';
-import {getTrackCard, getTrackLink, getTrackSheet, openTrackSheet, rateTrack} from '../support/trackSheet';
+import {
+  getTrackCard,
+  getTrackLink,
+  getTrackSheet,
+  openTrackSheet,
+  rateTrack,
+} from '../support/trackSheet';
 
-const LONG_TEXT = 'Deep sand, a long whoops section and friendly marshals. '.repeat(60);
-const LONG_NAME = 'Circuito Municipal de Motocross y Escuela de Pilotos Nuestra Señora de la Sierra';
+const LONG_TEXT =
+  'Deep sand, a long whoops section and friendly marshals. '.repeat(60);
+const LONG_NAME =
+  'Circuito Municipal de Motocross y Escuela de Pilotos Nuestra Señora de la Sierra';
 
 async function openSeedTrack(backend: Backend, phone: Phone) {
   await phone.signIn(await backend.getSeedUser('rider'));
   return openTrackSheet(phone.page, 'Valle Rojo');
 }
 
-async function openLinkedTrack(phone: Phone, track: {id: string; name: string}) {
+async function openLinkedTrack(
+  phone: Phone,
+  track: {id: string; name: string},
+) {
   await phone.openLink(getTrackLink(track));
   const sheet = getTrackSheet(phone.page);
   await expect(sheet.getByRole('heading', {name: track.name})).toBeVisible();
@@ -26,21 +37,29 @@ async function openLinkedTrack(phone: Phone, track: {id: string; name: string}) 
 }
 
 async function openImportedTrack(backend: Backend, phone: Phone) {
-  const track = await backend.createTrack({name: 'MSC Groß Schwiesow', distanceKm: 1234.5});
+  const track = await backend.createTrack({
+    name: 'MSC Groß Schwiesow',
+    distanceKm: 1234.5,
+  });
   await phone.signIn(await backend.getSeedUser('rider'));
   return openLinkedTrack(phone, track);
 }
 
 async function openLongTrack(backend: Backend, phone: Phone) {
   const admin = await backend.createUser();
-  const author = await backend.createUser({displayName: 'Maximiliano Fernández de la Torre y Soto'});
+  const author = await backend.createUser({
+    displayName: 'Maximiliano Fernández de la Torre y Soto',
+  });
   const track = await backend.createTrack({
     admin,
     name: LONG_NAME,
     distanceKm: 1234.5,
     description: LONG_TEXT.slice(0, 3000),
     priceText: LONG_TEXT.slice(0, 200),
-    hours: [...createDailyHours('09:00-13:30'), ...createDailyHours('16:00-20:00')],
+    hours: [
+      ...createDailyHours('09:00-13:30'),
+      ...createDailyHours('16:00-20:00'),
+    ],
     hoursNote: 'Guests on alternate Sundays.',
     phone: '+34 555 010 100',
     email: 'reservas.escueladepilotos@circuitomunicipal.example.com',
@@ -86,7 +105,9 @@ scene('sheet', async ({backend, phone}) => {
 
 scene('sheet hours', async ({backend, phone, page}) => {
   const sheet = await openSeedTrack(backend, phone);
-  await sheet.getByRole('button', {name: /^(Today|Usual opening hours)/}).click();
+  await sheet
+    .getByRole('button', {name: /^(Today|Usual opening hours)/})
+    .click();
   await scrollToSection(page, 'Info');
 });
 
@@ -106,7 +127,10 @@ scene('sheet video failure', async ({backend, phone, page}) => {
 
 scene('sheet ratings', async ({backend, phone, page}) => {
   const sheet = await openSeedTrack(backend, phone);
-  await sheet.getByRole('button', {name: /^Options for/}).first().click();
+  await sheet
+    .getByRole('button', {name: /^Options for/})
+    .first()
+    .click();
   await scrollToSection(page, 'Ratings');
 });
 
@@ -151,10 +175,13 @@ scene('sheet with long texts', async ({backend, phone}) => {
   await openLongTrack(backend, phone);
 });
 
-scene('sheet with long contact details and ratings', async ({backend, phone, page}) => {
-  await openLongTrack(backend, phone);
-  await scrollToSection(page, 'Contact');
-});
+scene(
+  'sheet with long contact details and ratings',
+  async ({backend, phone, page}) => {
+    await openLongTrack(backend, phone);
+    await scrollToSection(page, 'Contact');
+  },
+);
 
 for (const status of ['pending', 'archived'] as const) {
   scene(`sheet of a track that is ${status}`, async ({backend, phone}) => {
@@ -194,7 +221,10 @@ scene('rate track offline', async ({backend, phone, page}) => {
 scene('edit rating', async ({backend, phone, page}) => {
   const rider = await backend.getSeedUser('rider');
   const track = await backend.createTrack({name: 'La Solana'});
-  await rateTrack(rider, track, {stars: 4, comment: 'Perfect dirt after the rain.'});
+  await rateTrack(rider, track, {
+    stars: 4,
+    comment: 'Perfect dirt after the rain.',
+  });
   await phone.signIn(rider);
   await openLinkedTrack(phone, track);
   await page.getByRole('button', {name: 'Edit your rating'}).click();

@@ -1,7 +1,12 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {renderScreen} from '../../../dev/testing/renderScreen';
-import {createClosure, createDailyHours, createTrackSummary, TIME_ZONES_2027} from '../../../dev/testing/trackFactories';
+import {
+  createClosure,
+  createDailyHours,
+  createTrackSummary,
+  TIME_ZONES_2027,
+} from '../../../dev/testing/trackFactories';
 import {useTimeZoneStore} from '../../stores/timeZones';
 import {type PartialTrackDetail, TrackInfo} from './TrackInfo';
 
@@ -16,15 +21,22 @@ function renderInfo(overrides: Partial<PartialTrackDetail>) {
 test('expands today’s hours into the week', async () => {
   await renderInfo({hours});
 
-  await userEvent.press(screen.getByRole('button', {name: 'Today: 09:00 – 18:00'}));
+  await userEvent.press(
+    screen.getByRole('button', {name: 'Today: 09:00 – 18:00'}),
+  );
 
   expect(screen.getAllByRole('listitem')).toHaveLength(7);
 });
 
 test('does not present the usual hours as today’s during a closure', async () => {
-  await renderInfo({hours, closures: [createClosure({firstDay: '2020-01-01'})]});
+  await renderInfo({
+    hours,
+    closures: [createClosure({firstDay: '2020-01-01'})],
+  });
 
-  expect(screen.getByRole('button', {name: 'Usual opening hours'})).toBeVisible();
+  expect(
+    screen.getByRole('button', {name: 'Usual opening hours'}),
+  ).toBeVisible();
 });
 
 test('does not present unknown hours as closed', async () => {

@@ -8,7 +8,9 @@ import {TrackVideo} from './TrackVideo';
 
 async function renderVideo() {
   const VideoView = jest.fn((_: VideoViewProps) => null);
-  await renderScreen(() => <TrackVideo videoKey="lap.mp4" />, {device: {VideoView}});
+  await renderScreen(() => <TrackVideo videoKey="lap.mp4" />, {
+    device: {VideoView},
+  });
   return VideoView;
 }
 

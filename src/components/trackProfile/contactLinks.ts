@@ -23,8 +23,8 @@ function getEmailUrl(email: string): string {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }
 
-function formatWebsite(website: string): string {
-  return website.replace(/^https?:\/\/(www\.)?|\/?([?#].*)?$/gi, '');
+function getHostName(website: string): string {
+  return website.replace(/^https?:\/\/(www\.)?|[/?#].*$/gi, '');
 }
 
 export function getContactLinks({
@@ -40,7 +40,7 @@ export function getContactLinks({
     links.push({kind: 'email', text: email, url: getEmailUrl(email)});
   }
   if (website) {
-    links.push({kind: 'website', text: formatWebsite(website), url: website});
+    links.push({kind: 'website', text: getHostName(website), url: website});
   }
   return links;
 }

@@ -26,7 +26,7 @@ export const trackDetail = {
     allDay: 'Open all day',
     interval: '{{opens}} – {{closes}}',
     unknown: 'Opening hours not listed',
-    unknownHint: 'Check with the track before you set off.',
+    unknownHint: 'Check before you set off.',
   },
   contact: {
     title: 'Contact',
@@ -104,7 +104,7 @@ export const trackDetail = {
     claimWaiting: 'Your claim is being reviewed',
     claimWaitingHint: 'We’ll email you the decision.',
     reportHint: 'Closed for good, or something wrong?',
-    offline: 'You’re offline. This needs a connection.',
+    offline: 'You’re offline. Claims and reports need a connection.',
     credit: 'Track data © OpenStreetMap contributors',
   },
   claim: {

@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {useIsOffline} from '../../api/connectivity';
 import {useProfile} from '../../api/profile';
 import {Button} from '../../components/Button';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {spacing} from '../../theme';
+import {OfflineHint} from './OfflineHint';
 
 /** Renders nothing for a user who may not edit the track. */
 export function EditButton({trackId}: {trackId: string}) {
@@ -27,7 +27,7 @@ export function EditButton({trackId}: {trackId: string}) {
         disabled={isOffline}
         onPress={() => navigation.navigate('EditTrack', {trackId})}
       />
-      <OfflineBanner message={t('trackDetail.editOffline')} />
+      <OfflineHint message={t('trackDetail.editOffline')} />
     </View>
   );
 }

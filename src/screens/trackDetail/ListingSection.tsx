@@ -13,6 +13,7 @@ import {useOpenLink} from '../../components/useOpenLink';
 import {formatAge} from '../../i18n/formatAge';
 import {useNowMs} from '../../stores/clock';
 import {sizes} from '../../theme';
+import {OfflineHint} from './OfflineHint';
 import type {SheetTrack} from './useTrack';
 
 const OPENSTREETMAP_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
@@ -33,7 +34,7 @@ function ClaimRow({trackId}: {trackId: string}) {
     <ListRow
       icon="account-key"
       title={t('trackDetail.claim.title')}
-      subtitle={t(`trackDetail.listing.${isOffline ? 'offline' : 'unclaimed'}`)}
+      subtitle={t('trackDetail.listing.unclaimed')}
       disabled={isOffline}
       onPress={() => navigation.navigate('ClaimTrack', {trackId})}
     />
@@ -64,15 +65,14 @@ export function ListingSection({track}: {track: SheetTrack}) {
         <ListRow
           icon="flag"
           title={t('trackDetail.report.trackTitle')}
-          subtitle={t(
-            `trackDetail.listing.${isOffline ? 'offline' : 'reportHint'}`,
-          )}
+          subtitle={t('trackDetail.listing.reportHint')}
           disabled={isOffline}
           onPress={() =>
             navigation.navigate('ReportTrack', {trackId: track.id})
           }
         />
       </RowGroup>
+      <OfflineHint message={t('trackDetail.listing.offline')} />
       {track.source === 'openstreetmap' && (
         <Touchable
           role="link"

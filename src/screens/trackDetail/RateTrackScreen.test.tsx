@@ -1,9 +1,15 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {createErrorResponse, installFakeServer} from '../../../dev/testing/fakeServer';
+import {
+  createErrorResponse,
+  installFakeServer,
+} from '../../../dev/testing/fakeServer';
 import {renderScreen} from '../../../dev/testing/renderScreen';
-import {createRating, createRatingPage} from '../../../dev/testing/trackDetailFactories';
+import {
+  createRating,
+  createRatingPage,
+} from '../../../dev/testing/trackDetailFactories';
 import {queryClient} from '../../api/queryClient';
 import type {Schemas} from '../../api/types';
 import {RateTrackScreen} from './RateTrackScreen';
@@ -32,7 +38,9 @@ function pressSave() {
 test('starts from the rider’s own rating', async () => {
   await renderForm(createRating({stars: 4, comment: 'Good dirt.'}));
 
-  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName('4 stars');
+  expect(screen.getByRole('radio', {checked: true})).toHaveAccessibleName(
+    '4 stars',
+  );
   expect(getCommentField()).toHaveDisplayValue('Good dirt.');
 });
 
@@ -66,7 +74,11 @@ test('shows the server’s refusal', async () => {
 test('keeps a typed comment when a newer rating arrives', async () => {
   const server = await renderForm(createRating({stars: 4}));
   await userEvent.paste(getCommentField(), 'Typed here.');
-  server.setRoute(LIST_ROUTE, () => createRatingPage({ownRating: createRating({stars: 2, comment: 'Typed elsewhere.'})}));
+  server.setRoute(LIST_ROUTE, () =>
+    createRatingPage({
+      ownRating: createRating({stars: 2, comment: 'Typed elsewhere.'}),
+    }),
+  );
 
   await act(() => queryClient.invalidateQueries());
 

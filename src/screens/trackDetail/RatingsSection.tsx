@@ -7,12 +7,12 @@ import {useRatings} from '../../api/ratings';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {RatingOverview} from '../../components/ratings/RatingOverview';
 import {RowGroup} from '../../components/RowGroup';
 import {Section} from '../../components/Section';
 import {SkeletonCards} from '../../components/Skeleton';
+import {OfflineHint} from './OfflineHint';
 import {OwnRatingCard} from './OwnRatingCard';
 import {RatingList} from './RatingList';
 
@@ -43,7 +43,7 @@ export function RatingsSection({track}: {track: Schemas['TrackSummary']}) {
           />
         )
       }>
-      {mayRate && <OfflineBanner message={t('trackDetail.ratings.offline')} />}
+      {mayRate && <OfflineHint message={t('trackDetail.ratings.offline')} />}
       {hasRatings && (
         <RatingOverview track={track} distribution={firstPage?.distribution} />
       )}

@@ -6,7 +6,6 @@ import {StyleSheet} from 'react-native';
 import {useIsOffline} from '../../api/connectivity';
 import {useHideAuthor} from '../../api/ratings';
 import type {Schemas} from '../../api/types';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {RatingCard} from '../../components/ratings/RatingCard';
@@ -16,6 +15,7 @@ import {
   showToast,
 } from '../../stores/feedback';
 import {spacing} from '../../theme';
+import {OfflineHint} from './OfflineHint';
 
 interface Props {
   rating: Schemas['Rating'];
@@ -59,11 +59,7 @@ function RatingActions({rating}: Props) {
         isLoading={hideAuthor.isPending}
         onPress={() => confirmHideAuthor().catch(showErrorToast)}
       />
-      {isOffline && (
-        <AppText variant="caption" color="textMuted">
-          {t('trackDetail.ratings.optionsOffline')}
-        </AppText>
-      )}
+      <OfflineHint message={t('trackDetail.ratings.optionsOffline')} />
     </>
   );
 }

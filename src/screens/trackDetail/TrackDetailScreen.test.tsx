@@ -2,21 +2,37 @@ import {onlineManager} from '@tanstack/react-query';
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {times} from 'lodash-es';
 
-import {createErrorResponse, installFakeServer} from '../../../dev/testing/fakeServer';
+import {
+  createErrorResponse,
+  installFakeServer,
+} from '../../../dev/testing/fakeServer';
 import {renderScreen} from '../../../dev/testing/renderScreen';
-import {createRating, createRatingPage, createTrackDetail} from '../../../dev/testing/trackDetailFactories';
-import {createClosure, createTrackSummary, TIME_ZONES_2027} from '../../../dev/testing/trackFactories';
+import {
+  createRating,
+  createRatingPage,
+  createTrackDetail,
+} from '../../../dev/testing/trackDetailFactories';
+import {
+  createClosure,
+  createTrackSummary,
+  TIME_ZONES_2027,
+} from '../../../dev/testing/trackFactories';
 import type {Schemas} from '../../api/types';
 import {createCatalog, createCatalogEntry} from '../../domain/catalog';
 import {useCatalogStore} from '../../stores/catalog';
 import {useTimeZoneStore} from '../../stores/timeZones';
 import {TrackDetailScreen} from './TrackDetailScreen';
 
-const summary = createTrackSummary({id: 'rojo', name: 'Valle Rojo', priceText: '€20 a day'});
+const summary = createTrackSummary({
+  id: 'rojo',
+  name: 'Valle Rojo',
+  priceText: '€20 a day',
+});
 
 function installTrackServer(overrides: Partial<Schemas['TrackDetail']> = {}) {
   return installFakeServer({
-    'GET /tracks/rojo': () => createTrackDetail({...summary, description: 'Red loam.', ...overrides}),
+    'GET /tracks/rojo': () =>
+      createTrackDetail({...summary, description: 'Red loam.', ...overrides}),
     'GET /tracks/rojo/ratings': () => createRatingPage(),
     'GET /tracks/rojo/notices': () => ({items: []}),
     'GET /me/claims': () => [],
@@ -41,7 +57,10 @@ beforeEach(() => setCatalog([]));
 
 test('shows the catalog’s summary while the detail loads', async () => {
   setCatalog([summary]);
-  installTrackServer().setRoute('GET /tracks/rojo', () => new Promise(() => {}));
+  installTrackServer().setRoute(
+    'GET /tracks/rojo',
+    () => new Promise(() => {}),
+  );
 
   await renderSheet();
 
@@ -50,7 +69,9 @@ test('shows the catalog’s summary while the detail loads', async () => {
 
 test('loads the detail on Retry', async () => {
   const server = installTrackServer();
-  server.setRoute('GET /tracks/rojo', () => createErrorResponse(500, 'internal_error'));
+  server.setRoute('GET /tracks/rojo', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
   await renderSheet();
   const retryButton = await screen.findByRole('button', {name: 'Retry'});
   installTrackServer();
@@ -78,7 +99,9 @@ test('takes a newer summary from the catalog when the detail disagrees', async (
 
 test('shows the title of a closure', async () => {
   useTimeZoneStore.setState({timeZones: TIME_ZONES_2027});
-  installTrackServer({closures: [createClosure({title: 'Flooded', firstDay: '2020-01-01'})]});
+  installTrackServer({
+    closures: [createClosure({title: 'Flooded', firstDay: '2020-01-01'})],
+  });
 
   await renderLoadedSheet();
 
@@ -111,11 +134,16 @@ test('offers no sharing, rating or following of a pending track', async () => {
   await renderLoadedSheet();
 
   expect(screen.getByText('Pending')).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^(Share|Rate this track|Follow)$/)).toBeNull();
+  expect(
+    screen.queryByLabelText(/^(Share|Rate this track|Follow)$/),
+  ).toBeNull();
 });
 
 test('shows why a track was rejected', async () => {
-  installTrackServer({status: 'rejected', rejectionReason: 'The pin is in a lake.'});
+  installTrackServer({
+    status: 'rejected',
+    rejectionReason: 'The pin is in a lake.',
+  });
 
   await renderLoadedSheet();
 
@@ -154,7 +182,9 @@ test.each([
 });
 
 test('turns Follow back off when saving fails', async () => {
-  installTrackServer().setRoute('PUT /tracks/rojo/follow', () => createErrorResponse(500, 'internal_error'));
+  installTrackServer().setRoute('PUT /tracks/rojo/follow', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
   await renderLoadedSheet();
 
   await userEvent.press(screen.getByRole('switch', {name: 'Follow'}));
@@ -164,14 +194,21 @@ test('turns Follow back off when saving fails', async () => {
 });
 
 test('loads the next page of ratings on request', async () => {
-  installTrackServer({ratingCount: 4}).setRoute('GET /tracks/rojo/ratings', ({query}) =>
-    query.get('cursor') === 'second'
-      ? createRatingPage({items: [createRating({comment: 'Oldest.'})]})
-      : createRatingPage({items: times(3, () => createRating()), nextCursor: 'second'}),
+  installTrackServer({ratingCount: 4}).setRoute(
+    'GET /tracks/rojo/ratings',
+    ({query}) =>
+      query.get('cursor') === 'second'
+        ? createRatingPage({items: [createRating({comment: 'Oldest.'})]})
+        : createRatingPage({
+            items: times(3, () => createRating()),
+            nextCursor: 'second',
+          }),
   );
   await renderSheet();
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Show more ratings'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'Show more ratings'}),
+  );
 
   expect(await screen.findByText('Oldest.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Show more ratings'})).toBeNull();
@@ -179,7 +216,10 @@ test('loads the next page of ratings on request', async () => {
 
 test('lists the rider’s own rating once', async () => {
   const ownRating = createRating({authorId: 'rider', comment: 'Mine.'});
-  installTrackServer({ratingCount: 1}).setRoute('GET /tracks/rojo/ratings', () => createRatingPage({items: [ownRating], ownRating}));
+  installTrackServer({ratingCount: 1}).setRoute(
+    'GET /tracks/rojo/ratings',
+    () => createRatingPage({items: [ownRating], ownRating}),
+  );
 
   await renderSheet({id: 'rider'});
 
@@ -187,9 +227,13 @@ test('lists the rider’s own rating once', async () => {
 });
 
 test('tells the rider that a moderator hid their rating', async () => {
-  installTrackServer().setRoute('GET /tracks/rojo/ratings', () => createRatingPage({ownRating: createRating({hidden: true})}));
+  installTrackServer().setRoute('GET /tracks/rojo/ratings', () =>
+    createRatingPage({ownRating: createRating({hidden: true})}),
+  );
 
   await renderSheet();
 
-  expect(await screen.findByText(/^A moderator hid your rating/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^A moderator hid your rating/),
+  ).toBeOnTheScreen();
 });

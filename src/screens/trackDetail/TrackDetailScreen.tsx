@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {ScrollView} from 'react-native-actions-sheet';
 
 import {EmptyState} from '../../components/EmptyState';
@@ -8,6 +8,7 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {Sheet} from '../../components/Sheet';
 import {TrackPicture} from '../../components/TrackPicture';
 import type {StackScreenProps} from '../../navigation/routes';
+import {createStyles} from '../../theme';
 import {SheetSkeleton} from './SheetSkeleton';
 import {SheetToolbar, TOOLBAR_HEIGHT} from './SheetToolbar';
 import {TrackSections} from './TrackSections';
@@ -24,6 +25,7 @@ interface Props {
 
 function SheetContent({trackId, onClose}: Props) {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {track, detailQuery} = useTrack(trackId);
   useCatalogRefresh(trackId, detailQuery);
   const [isPastPhoto, setIsPastPhoto] = useState(false);
@@ -36,7 +38,7 @@ function SheetContent({trackId, onClose}: Props) {
     <>
       <SheetToolbar track={track} isOpaque={isPastPhoto} onClose={onClose} />
       <ScrollView
-        contentContainerStyle={styles.content}
+        contentContainerStyle={!track && styles.fallback}
         onScroll={({nativeEvent}) =>
           setIsPastPhoto(
             nativeEvent.contentOffset.y > photoHeight - TOOLBAR_HEIGHT,
@@ -84,6 +86,6 @@ export function TrackDetailScreen({route}: StackScreenProps<'TrackDetail'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: {flexGrow: 1},
-});
+const useStyles = createStyles(({colors}) => ({
+  fallback: {flexGrow: 1, backgroundColor: colors.surfaceTint},
+}));

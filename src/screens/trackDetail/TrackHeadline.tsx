@@ -4,24 +4,37 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {formatClosureDays} from '../../components/notices/noticeTexts';
+import {formatTypeAndLocality} from '../../components/trackProfile/formatTypeAndLocality';
 import {RatingSummary} from '../../components/tracks/RatingSummary';
 import {StatusPill} from '../../components/tracks/StatusPill';
 import {useDistanceLabel} from '../../components/tracks/useDistanceLabel';
 import {useOpeningStatus} from '../../components/tracks/useOpeningStatus';
 import {spacing} from '../../theme';
-import {formatTypeAndLocality} from './formatTypeAndLocality';
 import {PublicationBanner} from './PublicationBanner';
 import type {SheetTrack} from './useTrack';
+
+/** A longer name gets smaller type, which keeps Directions in view. */
+const MAX_LARGE_NAME_LENGTH = 40;
 
 /** What a rider needs before setting off: name, distance and opening status. */
 export function TrackHeadline({track}: {track: SheetTrack}) {
   const {t} = useTranslation();
   const distanceLabel = useDistanceLabel(track);
-  const {labels, closure} = useOpeningStatus(track);
+  const {labels: allLabels, closure} = useOpeningStatus(track);
+  const closureDays = closure && formatClosureDays(closure);
+  // The banner gives an upcoming closure's days, which the warning label repeats.
+  const labels = allLabels.filter(
+    ({tone}) => tone !== 'warning' || !closureDays,
+  );
 
   return (
     <View style={styles.headline}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText
+        role="heading"
+        variant={
+          track.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'
+        }
+        maxFontSizeMultiplier={1.3}>
         {track.name}
       </AppText>
       <View style={styles.row}>
@@ -51,7 +64,7 @@ export function TrackHeadline({track}: {track: SheetTrack}) {
         <Banner
           icon="bullhorn"
           message={closure.title}
-          detail={formatClosureDays(closure) ?? undefined}
+          detail={closureDays ?? undefined}
         />
       )}
       <PublicationBanner track={track} />

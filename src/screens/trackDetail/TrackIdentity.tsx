@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {TrackPicture} from '../../components/TrackPicture';
+import {formatTypeAndLocality} from '../../components/trackProfile/formatTypeAndLocality';
 import {radii, spacing} from '../../theme';
-import {formatTypeAndLocality} from './formatTypeAndLocality';
 import {useTrack} from './useTrack';
 
 /** Names the track that a form is about. */

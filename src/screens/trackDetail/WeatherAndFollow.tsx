@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useIsOffline} from '../../api/connectivity';
 import {useProfile} from '../../api/profile';
@@ -9,6 +10,7 @@ import {RowGroup} from '../../components/RowGroup';
 import {ToggleRow} from '../../components/ToggleRow';
 import {showErrorToast} from '../../stores/feedback';
 import {createStyles} from '../../theme';
+import {OfflineHint} from './OfflineHint';
 
 export function WeatherAndFollow({trackId}: {trackId: string}) {
   const {t} = useTranslation();
@@ -18,30 +20,36 @@ export function WeatherAndFollow({trackId}: {trackId: string}) {
   const setFollowing = useSetFollowing(trackId);
 
   return (
-    <RowGroup isTinted>
-      <ListRow
-        icon="weather-partly-cloudy"
-        title={t('trackDetail.weather')}
-        trailing={
-          <Pill label={t('trackDetail.comingSoon')} style={styles.pill} />
-        }
-      />
-      <ToggleRow
-        icon="bell-ring"
-        title={t('trackDetail.follow.title')}
-        subtitle={t(`trackDetail.follow.${isOffline ? 'offline' : 'hint'}`)}
-        isOn={
-          setFollowing.isPending
-            ? setFollowing.variables
-            : followedTrackIds.includes(trackId)
-        }
-        disabled={isOffline}
-        onChange={isOn => setFollowing.mutate(isOn, {onError: showErrorToast})}
-      />
-    </RowGroup>
+    <View style={styles.container}>
+      <RowGroup isTinted>
+        <ListRow
+          icon="weather-partly-cloudy"
+          title={t('trackDetail.weather')}
+          trailing={
+            <Pill label={t('trackDetail.comingSoon')} style={styles.pill} />
+          }
+        />
+        <ToggleRow
+          icon="bell-ring"
+          title={t('trackDetail.follow.title')}
+          subtitle={t('trackDetail.follow.hint')}
+          isOn={
+            setFollowing.isPending
+              ? setFollowing.variables
+              : followedTrackIds.includes(trackId)
+          }
+          disabled={isOffline}
+          onChange={isOn =>
+            setFollowing.mutate(isOn, {onError: showErrorToast})
+          }
+        />
+      </RowGroup>
+      <OfflineHint message={t('trackDetail.follow.offline')} />
+    </View>
   );
 }
 
-const useStyles = createStyles(({colors}) => ({
+const useStyles = createStyles(({colors, spacing}) => ({
+  container: {gap: spacing.sm},
   pill: {backgroundColor: colors.surface},
 }));

@@ -6,6 +6,6 @@ import {i18n} from '../../i18n';
 export function formatTypeAndLocality({
   type,
   locality,
-}: Schemas['TrackSummary']): string {
+}: Pick<Schemas['TrackSummary'], 'type' | 'locality'>): string {
   return compact([i18n.t(`common.trackTypes.${type}`), locality]).join(' · ');
 }
