@@ -5,7 +5,7 @@ import type {Schemas} from './types';
 
 export type MediaKind = 'photo' | 'video';
 
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const INACTIVITY_TIMEOUT_MS = 30_000;
 /** Applies after the last byte, while the server converts the file. */
 export const PROCESSING_TIMEOUT_MS = 120_000;
@@ -40,7 +40,7 @@ export function findExceededLimit(
   if ((byteCount ?? 0) > MAX_BYTE_COUNTS[kind]) {
     return `${kind}_too_large` as const;
   }
-  // Android reports whole seconds, so the server decides within the last one.
+  // The server tolerates a fraction of a second over the limit.
   return Math.floor(durationSeconds ?? 0) > MAX_VIDEO_SECONDS
     ? 'video_too_long'
     : null;
@@ -60,7 +60,7 @@ function sendFile(
     const abortRequest = () => request.abort();
     let timer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
 
-    request.upload.onprogress = ({loaded, total}) => {
+    request.upload.addEventListener('progress', ({loaded, total}) => {
       const fraction = total > 0 ? loaded / total : 0;
       clearTimeout(timer);
       timer = setTimeout(
@@ -68,18 +68,19 @@ function sendFile(
         fraction < 1 ? INACTIVITY_TIMEOUT_MS : PROCESSING_TIMEOUT_MS,
       );
       onProgress(fraction);
-    };
-    request.onload = () => resolve(request);
-    request.onerror = () => reject(new NetworkError(false));
-    request.ontimeout = () => reject(new NetworkError(true));
-    request.onabort = () =>
+    });
+    request.addEventListener('load', () => resolve(request));
+    request.addEventListener('error', () => reject(new NetworkError(false)));
+    request.addEventListener('timeout', () => reject(new NetworkError(true)));
+    request.addEventListener('abort', () =>
       reject(
         signal.aborted ? new UploadCancelledError() : new NetworkError(true),
-      );
-    request.onloadend = () => {
+      ),
+    );
+    request.addEventListener('loadend', () => {
       clearTimeout(timer);
       signal.removeEventListener('abort', abortRequest);
-    };
+    });
     signal.addEventListener('abort', abortRequest);
 
     const body = new FormData();
