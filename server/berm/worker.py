@@ -37,5 +37,6 @@ class WorkerSettings:
     on_shutdown = close_worker_resources
     poll_delay = 0.1
     job_timeout = 60
+    health_check_interval = 30
     # A kept result would prevent a sweep from queueing the same job identifier again.
     keep_result = 0

@@ -30,7 +30,7 @@ async def test_rebuild_catalog_counts_the_published_tracks(factory, track):
 
     result = await run_command("rebuild-catalog")
 
-    assert "1 tracks" in result.output
+    assert "Published tracks: 1." in result.output
 
 
 async def test_command_reports_an_unreachable_database():

@@ -65,9 +65,11 @@ def select_token_owner(token: str) -> Select[UUID]:
     )
 
 
-async def require_valid_token(session: AsyncSession, token: str) -> None:
-    if await session.scalar(select_token_owner(token)) is None:
+async def get_token_email(session: AsyncSession, token: str) -> str:
+    email = await session.scalar(select_token_owner(token).with_only_columns(User.email))
+    if email is None:
         raise InvalidResetTokenError
+    return email
 
 
 async def reset_password(

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth.models import RefreshToken, Role, SignIn, User
@@ -24,6 +24,12 @@ from berm.resources import Resources
 SIGN_IN_IDLE_LIFETIME = timedelta(days=365)
 
 SELECT_CALLER = select(User.id, User.role).join(SignIn).where(SignIn.id == bindparam("sign_in_id"))
+IS_SIGN_IN_ACTIVE = exists().where(SignIn.id == bindparam("sign_in_id"))
+
+
+class SignInEndedError(UnauthenticatedError):
+    def __init__(self) -> None:
+        super().__init__("The token's sign-in has ended.")
 
 
 @dataclass(frozen=True)
@@ -45,7 +51,7 @@ async def authenticate_token(
     async with resources.database.read() as session:
         row = (await session.execute(SELECT_CALLER, {"sign_in_id": sign_in_id})).first()
     if row is None:
-        raise UnauthenticatedError("The token's sign-in has ended.")
+        raise SignInEndedError
     return Caller(user_id=row.id, sign_in_id=sign_in_id, role=row.role)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Request, Response
 from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth import password_resets
 from berm.auth import service as auth_service
@@ -55,12 +56,15 @@ async def show_shared_track(
     return render_page(request, "track.html", track=track, public_url=public_url)
 
 
-def render_reset_form(request: Request, token: str, **errors: str) -> Response:
+async def render_reset_form(
+    request: Request, session: AsyncSession, token: str, **errors: str
+) -> Response:
     return render_page(
         request,
         "reset_password.html",
         status_code=422 if errors else 200,
         token=token,
+        email=await password_resets.get_token_email(session, token),
         min_length=MIN_PASSWORD_LENGTH,
         **errors,
     )
@@ -69,8 +73,7 @@ def render_reset_form(request: Request, token: str, **errors: str) -> Response:
 @router.get("/reset-password")
 async def show_reset_form(request: Request, token: RandomToken, session: ReadSession) -> Response:
     """Leave the token unused, because mail clients prefetch links."""
-    await password_resets.require_valid_token(session, token)
-    return render_reset_form(request, token)
+    return await render_reset_form(request, session, token)
 
 
 @router.post("/reset-password")
@@ -78,6 +81,7 @@ async def submit_reset_form(
     request: Request,
     address: ClientAddress,
     resources: AppResources,
+    session: ReadSession,
     token: Annotated[RandomToken, Form()],
     password: FormText = "",
     confirmation: FormText = "",
@@ -86,9 +90,11 @@ async def submit_reset_form(
         reset_request = ResetPasswordRequest(token=token, password=password)
     except ValidationError:
         error = f"Use between {MIN_PASSWORD_LENGTH} and {MAX_PASSWORD_LENGTH} characters."
-        return render_reset_form(request, token, password_error=error)
+        return await render_reset_form(request, session, token, password_error=error)
     if confirmation != password:
-        return render_reset_form(request, token, confirmation_error="The passwords don’t match.")
+        return await render_reset_form(
+            request, session, token, confirmation_error="The passwords don’t match."
+        )
     await password_resets.reset_password(resources, reset_request, address)
     return render_message(request, PASSWORD_SAVED)
 

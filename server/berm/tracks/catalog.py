@@ -9,6 +9,7 @@ from sqlalchemy import BigInteger, bindparam, delete, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from berm.auth.sign_ins import IS_SIGN_IN_ACTIVE, SignInEndedError
 from berm.cursors import CursorCodec, SequenceNumber
 from berm.errors import CursorExpiredError
 from berm.tracks.models import CatalogEntry, CatalogState, Track, TrackStatus
@@ -37,10 +38,12 @@ PAGE_ENTRIES = (
     .limit(bindparam("page_size"))
     .subquery()
 )
-# One statement, so that the epoch and the entries come from the same snapshot.
+# One statement, so that the epoch and the entries come from the same snapshot. It also checks
+# the sign-in, which halves the round trips of the most frequent request.
 SELECT_PAGE = (
     select(CatalogState.epoch, PAGE_ENTRIES)
     .outerjoin_from(CatalogState, PAGE_ENTRIES, true())
+    .where(IS_SIGN_IN_ACTIVE)
     .order_by(PAGE_ENTRIES.c.revision, PAGE_ENTRIES.c.track_id)
 )
 COUNT_REMAINING = select(func.count()).where(IS_AFTER_POSITION)
@@ -90,13 +93,20 @@ async def write_catalog_entries(
 
 
 async def read_catalog_page(
-    session: AsyncSession, cursor: str | None, page_size: int = PAGE_SIZE
+    session: AsyncSession, sign_in_id: UUID, cursor: str | None, page_size: int = PAGE_SIZE
 ) -> str:
     """Return the CatalogPage after `cursor` as JSON, without parsing the stored summaries."""
     start = cursor_codec.decode(cursor) if cursor else None
     revision, track_id = (start.revision, start.track_id) if start else (0, UUID(int=0))
-    parameters = {"revision": revision, "track_id": track_id, "page_size": page_size}
+    parameters = {
+        "revision": revision,
+        "track_id": track_id,
+        "page_size": page_size,
+        "sign_in_id": sign_in_id,
+    }
     rows = (await session.execute(SELECT_PAGE, parameters)).all()
+    if not rows:
+        raise SignInEndedError
     epoch = rows[0].epoch
     if start and start.epoch != epoch:
         raise CursorExpiredError("cursor is from an earlier epoch. Synchronize without a cursor.")

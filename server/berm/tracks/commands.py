@@ -15,4 +15,4 @@ def rebuild_catalog() -> None:
         async with database.begin() as session:
             return await catalog.rebuild_catalog(session)
 
-    typer.echo(f"Rebuilt the catalog with {run_with_database(rebuild_entries)} tracks.")
+    typer.echo(f"Rebuilt the catalog. Published tracks: {run_with_database(rebuild_entries)}.")

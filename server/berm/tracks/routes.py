@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Response
 
-from berm.auth.dependencies import CurrentCaller, get_caller
+from berm.auth.dependencies import CurrentCaller, SignedSignInId, get_caller
 from berm.cursors import CursorParameter
 from berm.dependencies import AppResources, ReadSession, WriteSession
 from berm.tracks import catalog, service, time_zones
@@ -11,10 +11,13 @@ from berm.tracks.schemas import CatalogPage, TimeZoneOffsets, TrackCreate, Track
 router = APIRouter(tags=["tracks"])
 
 
-@router.get("/tracks", response_model=CatalogPage, dependencies=[Depends(get_caller)])
-async def sync_catalog(session: ReadSession, cursor: CursorParameter = None) -> Response:
+@router.get("/tracks", response_model=CatalogPage)
+async def sync_catalog(
+    sign_in_id: SignedSignInId, session: ReadSession, cursor: CursorParameter = None
+) -> Response:
     """The changes after `cursor`, or everything without one. 410 asks for a full download."""
-    return Response(await catalog.read_catalog_page(session, cursor), media_type="application/json")
+    page_json = await catalog.read_catalog_page(session, sign_in_id, cursor)
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/tracks/{track_id}")

@@ -3,8 +3,9 @@ import json
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
+from berm.auth.models import SignIn
 from berm.tracks.catalog import (
     lock_catalog,
     read_catalog_page,
@@ -26,9 +27,10 @@ async def change_tracks(database, tracks, **columns):
         await write_catalog_entries(session, track_ids)
 
 
-async def sync_small_page(database, replica):
+async def sync_small_page(database, rider, replica):
     async with database.read() as session:
-        page = json.loads(await read_catalog_page(session, replica.cursor, page_size=2))
+        sign_in_id = await session.scalar(select(SignIn.id).where(SignIn.user_id == rider.id))
+        page = json.loads(await read_catalog_page(session, sign_in_id, replica.cursor, page_size=2))
     replica.apply_page(page)
     return page
 
@@ -84,12 +86,12 @@ async def test_archived_track_is_reported_as_removed(client, database, rider, tr
     assert page["removedIds"] == [str(track.id)]
 
 
-async def test_pages_divide_one_revision_and_count_the_remainder(database, factory):
+async def test_pages_divide_one_revision_and_count_the_remainder(database, factory, rider):
     tracks = [await factory.create_track() for _ in range(5)]
     await change_tracks(database, tracks, name="Renamed together")
     replica = CatalogReplica()
 
-    pages = [await sync_small_page(database, replica) for _ in range(3)]
+    pages = [await sync_small_page(database, rider, replica) for _ in range(3)]
 
     progress = [(page["hasMore"], page["remainingCount"]) for page in pages]
     assert progress == [(True, 3), (True, 1), (False, 0)]
@@ -103,6 +105,14 @@ async def test_large_page_is_compressed(client, factory, rider):
     response = await client.get("/tracks", headers=rider.headers)
 
     assert response.headers["Content-Encoding"] == "gzip"
+
+
+async def test_sync_is_refused_after_sign_out(client, rider, track):
+    await client.post("/auth/logout", json={"refreshToken": rider.tokens.refresh_token})
+
+    response = await client.get("/tracks", headers=rider.headers)
+
+    assert response.status_code == 401
 
 
 async def test_malformed_cursor_is_refused(client, rider):
@@ -167,7 +177,9 @@ CHANGES = st.tuples(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 @given(steps=st.lists(CHANGES | st.just("sync"), min_size=4, max_size=15))
-async def test_any_sequence_of_changes_and_syncs_equals_a_full_download(database, factory, steps):
+async def test_any_sequence_of_changes_and_syncs_equals_a_full_download(
+    database, factory, rider, steps
+):
     async with database.begin() as session:
         await session.execute(delete(Track))
         await session.execute(delete(CatalogEntry))
@@ -176,12 +188,12 @@ async def test_any_sequence_of_changes_and_syncs_equals_a_full_download(database
 
     for step in steps:
         if step == "sync":
-            await sync_small_page(database, replica)
+            await sync_small_page(database, rider, replica)
         else:
             indexes, columns = step
             await change_tracks(database, [tracks[index] for index in indexes], **columns)
     for target in (replica, full_download):
-        while (await sync_small_page(database, target))["hasMore"]:
+        while (await sync_small_page(database, rider, target))["hasMore"]:
             pass
 
     assert replica.tracks == full_download.tracks == await load_published_tracks(database)
