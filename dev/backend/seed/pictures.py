@@ -15,7 +15,7 @@ from berm.tracks.models import TrackType
 
 TEMPLATE = Template(Path(__file__).with_name("picture.svg.jinja").read_text(encoding="utf-8"))
 PHOTO_WIDTH = 800
-VIDEO_WIDTH, VIDEO_HEIGHT = 480, 288
+VIDEO_WIDTH, VIDEO_HEIGHT = 480, 270
 VIDEO_FRAME_RATE = 15
 VIDEO_FRAME_COUNT = 30
 
@@ -86,7 +86,8 @@ def draw_video(name: str, track_type: TrackType) -> BytesIO:
                 "rider_y": 98 + 14 * progress - 50 * math.sin(math.pi * progress),
                 "rider_angle": -35 + 40 * progress,
             }
-            image = Image.open(render_png(landscape | pose, VIDEO_WIDTH)).convert("RGB")
+            picture = Image.open(render_png(landscape | pose, VIDEO_WIDTH)).convert("RGB")
+            image = picture.crop((0, 0, VIDEO_WIDTH, VIDEO_HEIGHT))
             container.mux(stream.encode(av.VideoFrame.from_image(image)))
         container.mux(stream.encode())
     output.seek(0)
