@@ -12,7 +12,7 @@ from berm.media.errors import STORAGE_FULL_ERRNOS, UnsupportedVideoError, VideoT
 from berm.media.limits import MAX_VIDEO_PIXEL_COUNT, MAX_VIDEO_SECONDS
 from berm.media.photos import save_jpeg
 
-POSTER_SIZE = (1280, 1280)
+POSTER_SIZE = 1280
 # A recording stopped at 5:00 is a few frames longer.
 DURATION_TOLERANCE_SECONDS = 0.5
 
@@ -92,6 +92,9 @@ def _copy_streams(container: InputContainer, output: OutputContainer) -> None:
 
 def _extract_poster(container: InputContainer) -> Image.Image:
     """Return the key frame nearest before a third of the video: many start with a black frame."""
+    # The muxer omits a stream that had no packets.
+    if not container.streams.video:
+        raise UnsupportedVideoError
     container.seek((container.duration or 0) // 3)
     frame = next(container.decode(video=0), None)
     if frame is None:

@@ -23,7 +23,7 @@ _CONTACT_ADAPTERS: dict[str, TypeAdapter[str]] = {
     "website": TypeAdapter(Website),
 }
 _TYPES_BY_NORMALIZED_NAME = {normalize_name(member): member for member in TrackType}
-_DEGREES_PATTERN = re.compile(r"([+-]?\d+(?:[.,]\d+)?(?:[eE][+-]?\d+)?) ?°?", re.ASCII)
+_DEGREES_PATTERN = re.compile(r"([+-]?\d+(?:[.,]\d+)?(?:[eE][+-]?\d+)?) ?°?")
 
 
 class InvalidRecordError(Exception):
