@@ -62,7 +62,11 @@ function checkCodegen(platform: Platform): void {
   assert(fs.existsSync(outputPath), `Codegen wrote nothing to ${outputPath}`);
 }
 
-function buildReleaseBundle(platform: Platform, apiUrl: string): string {
+function buildReleaseBundle(
+  platform: Platform,
+  entryFile: string,
+  apiUrl: string,
+): string {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   runReactNative(
     [
@@ -71,7 +75,7 @@ function buildReleaseBundle(platform: Platform, apiUrl: string): string {
       '--dev=false',
       // Gradle and Xcode also leave minification to Hermes.
       '--minify=false',
-      '--entry-file=index.js',
+      `--entry-file=${entryFile}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
@@ -81,7 +85,7 @@ function buildReleaseBundle(platform: Platform, apiUrl: string): string {
 }
 
 function checkReleaseBundle(platform: Platform): void {
-  const bundlePath = buildReleaseBundle(platform, API_URL);
+  const bundlePath = buildReleaseBundle(platform, 'index.js', API_URL);
   const bundle = fs.readFileSync(bundlePath, 'utf8');
   const {sources}: {sources: string[]} = JSON.parse(
     fs.readFileSync(`${bundlePath}.map`, 'utf8'),
@@ -108,7 +112,11 @@ function checkReleaseBundle(platform: Platform): void {
 }
 
 function checkApiUrlIsRequired(): void {
-  assert.throws(() => buildReleaseBundle('android', ''), /BERM_API_URL/);
+  // Starting at this module of the app reaches the failure without a full build.
+  assert.throws(
+    () => buildReleaseBundle('android', 'src/native/apiUrl.ts', ''),
+    /requires BERM_API_URL/,
+  );
 }
 
 fs.rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
