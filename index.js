@@ -12,6 +12,7 @@ import {AndroidDateTimePicker} from './src/native/AndroidDateTimePicker';
 import {getApiUrl} from './src/native/apiUrl';
 import {scheduleBackgroundTask} from './src/native/backgroundScheduler';
 import {CachedImage, imageCache} from './src/native/CachedImage';
+import {fetchWithoutTimers} from './src/native/fetchWithoutTimers';
 import {GoogleMapView} from './src/native/GoogleMapView';
 import {IosDateTimePicker} from './src/native/IosDateTimePicker';
 import {keychainTokenStorage as tokenStorage} from './src/native/keychainTokenStorage';
@@ -47,4 +48,6 @@ AppRegistry.registerComponent(
   appName,
   () => () => createElement(App, {api, device}),
 );
-scheduleBackgroundTask(() => pollNotices({baseUrl, tokenStorage, notifier}));
+scheduleBackgroundTask(() =>
+  pollNotices({baseUrl, fetch: fetchWithoutTimers, tokenStorage, notifier}),
+);

@@ -4,6 +4,7 @@ import type {Page} from '@playwright/test';
 
 import {unwrap} from '../src/api/errors';
 import type {Schemas} from '../src/api/types';
+import {pressButton} from './authSteps';
 import type {Backend, User} from './support/Backend';
 
 export const CLOSURE = {
@@ -33,10 +34,6 @@ export function sendNotice(
       body: {id: randomUUID(), ...CLOSURE, ...fields},
     }),
   );
-}
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).click();
 }
 
 export async function openInbox(page: Page) {

@@ -1,3 +1,4 @@
+import {pressButton} from './authSteps';
 import {
   CLOSURE,
   confirmSending,
@@ -6,7 +7,6 @@ import {
   openCompose,
   openInbox,
   openSentNotices,
-  pressButton,
   sendNotice,
 } from './noticeSteps';
 import {expect, test} from './support/fixtures';
@@ -224,10 +224,11 @@ test('the inbox is readable after reopening the app offline', async ({
   const rider = await backend.createUser();
   await sendNotice(operator, track.id);
   await phone.signIn(rider);
-  await page.waitForFunction(
-    title => JSON.stringify(localStorage).includes(title),
-    CLOSURE.title,
-  );
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({indexedDB: true})),
+    )
+    .toContain(CLOSURE.title);
 
   await phone.goOffline();
   await phone.openApp();

@@ -1,5 +1,6 @@
 import {addDays, lightFormat} from 'date-fns';
 
+import {pressButton} from '../authSteps';
 import {
   CLOSURE,
   confirmSending,
@@ -8,7 +9,6 @@ import {
   openCompose,
   openInbox,
   openSentNotices,
-  pressButton,
   sendNotice,
 } from '../noticeSteps';
 import {expect, scene} from '../support/scenes';

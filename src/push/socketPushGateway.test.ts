@@ -58,7 +58,7 @@ async function closeAndReconnect(code = RETRY_LATER_CODE) {
 
 function runBackgroundTask(tokens = createTokens()) {
   const tokenStorage = createMemoryTokenStorage(tokens);
-  return pollNotices({baseUrl: FAKE_BASE_URL, tokenStorage, notifier});
+  return pollNotices({baseUrl: FAKE_BASE_URL, fetch, tokenStorage, notifier});
 }
 
 function getAlertedIds() {

@@ -1,6 +1,5 @@
 import createClient from 'openapi-fetch';
 
-import {fetchWithTimeout} from '../api/fetchWithTimeout';
 import type {paths} from '../api/schema';
 import type {TokenStorage} from '../api/TokenStorage';
 import type {SystemNotifier} from '../contexts/deviceTypes';
@@ -9,6 +8,7 @@ import {catchUp} from '../push/catchUp';
 
 interface Options {
   baseUrl: string;
+  fetch: (request: Request) => Promise<Response>;
   tokenStorage: TokenStorage;
   notifier: SystemNotifier;
 }
@@ -19,6 +19,7 @@ interface Options {
  */
 export async function pollNotices({
   baseUrl,
+  fetch,
   tokenStorage,
   notifier,
 }: Options): Promise<void> {
@@ -29,7 +30,7 @@ export async function pollNotices({
   await catchUp({
     http: createClient<paths>({
       baseUrl,
-      fetch: fetchWithTimeout,
+      fetch,
       headers: {Authorization: `Bearer ${tokens.pollToken}`},
     }),
     deliverFrames: frames => announceFrames(frames, notifier),

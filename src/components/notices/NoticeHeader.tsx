@@ -7,11 +7,18 @@ import {AppText} from '../AppText';
 
 import {formatNoticeAge} from './noticeTexts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface Props {
   /** The first is shown in bold. */
   labels: string[];
   sentAt: string;
   isUnread: boolean;
+}
+
+/** A line breaks after the separator, and never inside "3.0 km". */
+function formatDetail(detail: string): string {
+  return `${NO_BREAK_SPACE}· ${detail.replace(/ /g, NO_BREAK_SPACE)}`;
 }
 
 export function NoticeHeader({
@@ -29,7 +36,7 @@ export function NoticeHeader({
         <AppText variant="label" color="textMuted">
           {subject}
         </AppText>
-        {details.map(detail => ` · ${detail}`).join('')}
+        {details.map(formatDetail).join('')}
       </AppText>
       <View style={styles.time}>
         <AppText variant="caption" color="textMuted">

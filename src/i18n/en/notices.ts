@@ -48,6 +48,8 @@ export const notices = {
     title: 'New notice',
     category: 'Category',
     titleField: 'Title',
+    titlePlaceholder: 'What’s the news?',
+    bodyPlaceholder: 'Days, times and anything riders should know',
     bodyField: 'Message',
     closureDays: 'Closed days',
     shortcuts: {

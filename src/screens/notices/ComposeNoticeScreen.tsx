@@ -54,6 +54,7 @@ export function ComposeNoticeScreen({
         control={form.control}
         name="title"
         label={t('notices.compose.titleField')}
+        placeholder={t('notices.compose.titlePlaceholder')}
         characterLimit={fieldLimits.NoticeCreate.title.maxLength}
         returnKeyType="next"
         submitBehavior="submit"
@@ -64,6 +65,7 @@ export function ComposeNoticeScreen({
         control={form.control}
         name="body"
         label={t('notices.compose.bodyField')}
+        placeholder={t('notices.compose.bodyPlaceholder')}
         characterLimit={fieldLimits.NoticeCreate.body.maxLength}
       />
       {values.category === 'closure' && (

@@ -1,21 +1,21 @@
 import {useFocusEffect, useScrollToTop} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
 
-import {useIsOffline} from '../../api/connectivity';
 import {type CategoryFilter, useInbox} from '../../api/inbox';
 import type {Schemas} from '../../api/types';
+import {loadNextPage, NextPageFooter} from '../../components/NextPageFooter';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {useBottomPadding} from '../../components/ScrollScreen';
 import {Section} from '../../components/Section';
+import {useRefreshControl} from '../../components/useRefreshControl';
 import {showErrorToast} from '../../stores/feedback';
 import {spacing} from '../../theme';
 import {AlertsPrompt} from './AlertsPrompt';
 import {InboxEmptyState} from './InboxEmptyState';
 import {InboxRow} from './InboxRow';
-import {loadNextPage, NextPageFooter} from './NextPageFooter';
 
 interface Props {
   category: CategoryFilter;
@@ -31,12 +31,13 @@ function createSections(pages: Schemas['InboxPage'][]) {
 
 export function InboxList({category, onClearCategory}: Props) {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   const paddingBottom = useBottomPadding();
   const inbox = useInbox(category);
   const {refetch} = inbox;
   const sections = inbox.data ? createSections(inbox.data.pages) : [];
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() =>
+    refetch({throwOnError: true}).catch(showErrorToast),
+  );
   const listRef = useRef(null);
 
   useScrollToTop(listRef);
@@ -46,12 +47,6 @@ export function InboxList({category, onClearCategory}: Props) {
       refetch({cancelRefetch: false});
     }, [refetch]),
   );
-
-  async function refreshInbox(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch({throwOnError: true}).catch(showErrorToast);
-    setIsRefreshing(false);
-  }
 
   return (
     <SectionList
@@ -87,8 +82,7 @@ export function InboxList({category, onClearCategory}: Props) {
       }
       ListFooterComponent={<NextPageFooter query={inbox} />}
       onEndReached={() => loadNextPage(inbox)}
-      refreshing={isRefreshing && !isOffline}
-      onRefresh={refreshInbox}
+      refreshControl={refreshControl}
       contentContainerStyle={[styles.content, {paddingBottom}]}
     />
   );

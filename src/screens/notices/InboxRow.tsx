@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 
 import type {Schemas} from '../../api/types';
 import {NoticeCard} from '../../components/notices/NoticeCard';
@@ -13,14 +14,16 @@ export const InboxRow = memo(({notice}: {notice: Schemas['InboxNotice']}) => {
   const distanceLabel = useDistanceLabel(useTrackSummary(notice.trackId));
   const openNotice = useOpenNotice();
   return (
-    <Touchable onPress={() => openNotice(notice)} style={styles.row}>
-      <NoticeCard
-        showsTrackName
-        notice={notice}
-        distanceLabel={distanceLabel}
-        isUnread={!notice.isRead}
-      />
-    </Touchable>
+    <Animated.View entering={FadeIn} style={styles.row}>
+      <Touchable onPress={() => openNotice(notice)}>
+        <NoticeCard
+          showsTrackName
+          notice={notice}
+          distanceLabel={distanceLabel}
+          isUnread={!notice.isRead}
+        />
+      </Touchable>
+    </Animated.View>
   );
 });
 

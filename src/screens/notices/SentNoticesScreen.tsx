@@ -5,14 +5,16 @@ import {useSentNotices} from '../../api/notices';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
+import {loadNextPage, NextPageFooter} from '../../components/NextPageFooter';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useBottomPadding} from '../../components/ScrollScreen';
+import {useRefreshControl} from '../../components/useRefreshControl';
 import type {StackScreenProps} from '../../navigation/routes';
+import {showErrorToast} from '../../stores/feedback';
 import {spacing} from '../../theme';
-import {loadNextPage, NextPageFooter} from './NextPageFooter';
 import {SentNoticeRow} from './SentNoticeRow';
 
 export function SentNoticesScreen({
@@ -24,6 +26,9 @@ export function SentNoticesScreen({
   const paddingBottom = useBottomPadding();
   const sentNotices = useSentNotices(trackId);
   const notices = sentNotices.data?.pages.flatMap(page => page.items) ?? [];
+  const refreshControl = useRefreshControl(() =>
+    sentNotices.refetch({throwOnError: true}).catch(showErrorToast),
+  );
   const composeAction = {
     label: t('notices.compose.title'),
     onPress: () => navigation.navigate('ComposeNotice', {trackId}),
@@ -74,6 +79,7 @@ export function SentNoticesScreen({
         }
         ListFooterComponent={<NextPageFooter query={sentNotices} />}
         onEndReached={() => loadNextPage(sentNotices)}
+        refreshControl={refreshControl}
         contentContainerStyle={[styles.content, {paddingBottom}]}
       />
     </Screen>

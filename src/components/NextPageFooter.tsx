@@ -1,7 +1,7 @@
 import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 
-import {QueryFallback} from '../../components/QueryFallback';
-import {SkeletonCards} from '../../components/Skeleton';
+import {QueryFallback} from './QueryFallback';
+import {SkeletonCards} from './Skeleton';
 
 type Query = UseInfiniteQueryResult<unknown>;
 
