@@ -11,7 +11,7 @@ export function createTrackSummary(
 ): Schemas['TrackSummary'] {
   createdCount++;
   return {
-    id: `track-${createdCount}`,
+    id: `00000000-0000-4000-8000-${String(createdCount).padStart(12, '0')}`,
     name: `Track ${createdCount}`,
     type: 'motocross',
     ...MADRID,

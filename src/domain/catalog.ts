@@ -1,12 +1,14 @@
 import type {Schemas} from '../api/types';
+import {getClosingMinutes} from './openingStatus';
 import {createSearchText} from './search';
 
 export type TrackSummary = Schemas['TrackSummary'];
 
-/** A summary and its search text, which is too slow to derive at each launch. */
+/** A summary, with the values that are too slow to derive for each query. */
 export interface CatalogEntry {
   track: TrackSummary;
   searchText: string;
+  closingMinutes: number[] | null;
 }
 
 /** An immutable set of tracks. The order of `entries` has no meaning. */
@@ -16,7 +18,11 @@ export interface Catalog {
 }
 
 export function createCatalogEntry(track: TrackSummary): CatalogEntry {
-  return {track, searchText: createSearchText(track.name)};
+  return {
+    track,
+    searchText: createSearchText(track.name),
+    closingMinutes: getClosingMinutes(track.hours),
+  };
 }
 
 export function createCatalog(entries: CatalogEntry[]): Catalog {

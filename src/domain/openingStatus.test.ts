@@ -11,12 +11,17 @@ import {
 import {findNextClosure} from './closures';
 import {
   formatMinute,
+  getEpochMinutes,
   getLocalTime,
   getWeekday,
   parseDay,
   parseMinute,
 } from './localTime';
-import {getOpeningStatus} from './openingStatus';
+import {
+  getClosingMinutes,
+  getOpeningStatus,
+  isOpenLaterOnDay,
+} from './openingStatus';
 
 // 2027-01-11 is a Monday. Madrid is at UTC+1 until 28 March.
 function getStatusAt(isoTime, overrides) {
@@ -212,53 +217,68 @@ describe('closures', () => {
   });
 });
 
-test('agrees with a minute-by-minute table for any week of hours', () => {
+describe('any week of hours', () => {
   const MINUTES_PER_WEEK = 7 * 1440;
-  const minuteArbitrary = fc.integer({min: 0, max: 47}).map(slot => slot * 30);
-  const rowArbitrary = fc.tuple(
-    fc.integer({min: 1, max: 7}),
-    minuteArbitrary,
-    minuteArbitrary,
+  const timeArbitrary = fc
+    .integer({min: 0, max: 47})
+    .map(slot => formatMinute(slot * 30));
+  const hoursArbitrary = fc.array(
+    fc.record({
+      weekday: fc.integer({min: 1, max: 7}),
+      opens: timeArbitrary,
+      closes: timeArbitrary,
+      closed: fc.constant(false),
+    }),
+    {minLength: 1, maxLength: 6},
   );
   const nowArbitrary = fc.record({
     day: fc.integer({min: 20000, max: 22000}),
     minute: fc.integer({min: 0, max: 1439}),
   });
 
-  fc.assert(
-    fc.property(
-      fc.array(rowArbitrary, {minLength: 1, maxLength: 6}),
-      nowArbitrary,
-      (rows, now) => {
-        const openMinutes = new Array(MINUTES_PER_WEEK).fill(false);
-        for (const [weekday, opens, closes] of rows) {
-          const end = closes > opens ? closes : closes + 1440;
-          for (let minute = opens; minute < end; minute++) {
-            openMinutes[((weekday - 1) * 1440 + minute) % MINUTES_PER_WEEK] =
-              true;
-          }
-        }
-        const nowIndex = (getWeekday(now.day) - 1) * 1440 + now.minute;
-        const comingWeek = [
-          ...openMinutes.slice(nowIndex),
-          ...openMinutes.slice(0, nowIndex),
-        ];
-        const hours = rows.map(([weekday, opens, closes]) => ({
-          weekday,
-          opens: formatMinute(opens),
-          closes: formatMinute(closes),
-          closed: false,
-        }));
+  /** Returns whether the track is open in each minute of the week from `now`. */
+  function listOpenMinutes(hours, now) {
+    const openMinutes = new Array(MINUTES_PER_WEEK).fill(false);
+    for (const {weekday, opens, closes} of hours) {
+      const end = parseMinute(closes) + (closes > opens ? 0 : 1440);
+      for (let minute = parseMinute(opens); minute < end; minute++) {
+        openMinutes[((weekday - 1) * 1440 + minute) % MINUTES_PER_WEEK] = true;
+      }
+    }
+    const nowIndex = (getWeekday(now.day) - 1) * 1440 + now.minute;
+    return [...openMinutes.slice(nowIndex), ...openMinutes.slice(0, nowIndex)];
+  }
+
+  test('has the status and next change of a minute-by-minute table', () => {
+    fc.assert(
+      fc.property(hoursArbitrary, nowArbitrary, (hours, now) => {
+        const openMinutes = listOpenMinutes(hours, now);
 
         const status = getOpeningStatus({hours, closures: []}, now, 0);
 
         const change = status.closesAt ?? status.opensAt;
-        expect(status.kind).toBe(comingWeek[0] ? 'open' : 'opensLater');
-        expect((change.day - now.day) * 1440 + change.minute - now.minute).toBe(
-          comingWeek.indexOf(!comingWeek[0]),
+        expect(status.kind).toBe(openMinutes[0] ? 'open' : 'opensLater');
+        expect(getEpochMinutes(change) - getEpochMinutes(now)).toBe(
+          openMinutes.indexOf(!openMinutes[0]),
         );
-      },
-    ),
-    PROPERTY_OPTIONS,
-  );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('is open later today when the table has an open minute left', () => {
+    fc.assert(
+      fc.property(hoursArbitrary, nowArbitrary, (hours, now) => {
+        const expected = listOpenMinutes(hours, now)
+          .slice(0, 1440 - now.minute)
+          .includes(true);
+
+        const closingMinute = getClosingMinutes(hours)[getWeekday(now.day) - 1];
+
+        expect(closingMinute > now.minute).toBe(expected);
+        expect(isOpenLaterOnDay({hours, closures: []}, now, 0)).toBe(expected);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });

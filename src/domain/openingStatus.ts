@@ -1,4 +1,4 @@
-import type {TrackSummary} from './catalog';
+import type {Schemas} from '../api/types';
 import {
   type ClosurePeriod,
   findFirstDayWithoutClosure,
@@ -16,7 +16,7 @@ import {
   parseMinute,
 } from './localTime';
 
-type Schedule = Pick<TrackSummary, 'hours' | 'closures'>;
+type Schedule = Pick<Schemas['TrackSummary'], 'hours' | 'closures'>;
 
 export type OpeningStatus =
   /** `closesAt` is null when the track stays open for the coming week. */
@@ -142,4 +142,29 @@ export function isOpenLaterOnDay(
   return [from.day, from.day - 1].some(day =>
     getIntervals(hours, periods, day).some(({end}) => end > fromMinutes),
   );
+}
+
+/**
+ * Returns, for Monday to Sunday, the minute after which the track stays closed
+ * until midnight, ignoring closures. Returns null when the hours are unknown.
+ */
+export function getClosingMinutes(hours: Schedule['hours']): number[] | null {
+  if (hours.length === 0) {
+    return null;
+  }
+  const minutes = new Array<number>(DAYS_PER_WEEK).fill(0);
+  for (const {weekday, opens, closes} of hours) {
+    if (opens !== null && closes !== null) {
+      const isOvernight = closes <= opens;
+      const closingIndex = isOvernight ? weekday % DAYS_PER_WEEK : weekday - 1;
+      minutes[closingIndex] = Math.max(
+        minutes[closingIndex],
+        parseMinute(closes),
+      );
+      if (isOvernight) {
+        minutes[weekday - 1] = MINUTES_PER_DAY;
+      }
+    }
+  }
+  return minutes;
 }

@@ -1,9 +1,10 @@
 import type {Schemas} from '../api/types';
-import type {CatalogEntry, TrackSummary} from './catalog';
+import type {CatalogEntry} from './catalog';
 import type {Coordinates} from './coordinates';
 import {getDistanceKm} from './distance';
 import {
   getLocalTime,
+  getWeekday,
   getWeekendDays,
   type LocalTime,
   type TimeZoneTable,
@@ -64,38 +65,56 @@ function takeWithinRadius(
   return sortedEntries.slice(0, low);
 }
 
-function isOpenThisWeekend(
-  track: TrackSummary,
-  now: LocalTime,
-  nowMs: number,
-): boolean {
-  return getWeekendDays(now.day).some(day =>
-    isOpenLaterOnDay(track, day === now.day ? now : {day, minute: 0}, nowMs),
-  );
+/** The part of a day from a wall-clock time until midnight. */
+interface DayPart extends LocalTime {
+  weekdayIndex: number;
 }
 
-function filterByOpening(
-  entries: CatalogEntry[],
-  filters: TrackFilters,
+/** Returns what remains of the days that `selectDays` picks, for each zone. */
+function getDayPartsByZone(
+  selectDays: (today: number) => number[],
   {timeZones, nowMs}: FilterContext,
+): Map<string, DayPart[]> {
+  const partsByZone = new Map<string, DayPart[]>();
+  for (const timeZone of Object.keys(timeZones)) {
+    const now = getLocalTime(timeZones, timeZone, nowMs);
+    if (now) {
+      const parts = selectDays(now.day).map(day => ({
+        day,
+        minute: day === now.day ? now.minute : 0,
+        weekdayIndex: getWeekday(day) - 1,
+      }));
+      partsByZone.set(timeZone, parts);
+    }
+  }
+  return partsByZone;
+}
+
+/** Keeps the tracks that are open on any of the days that `selectDays` picks. */
+function filterByOpening(
+  {entries, unknownHoursCount}: FilterResult,
+  selectDays: (today: number) => number[],
+  context: FilterContext,
 ): FilterResult {
-  const localTimes = new Map(
-    Object.keys(timeZones).map(timeZone => [
-      timeZone,
-      getLocalTime(timeZones, timeZone, nowMs),
-    ]),
-  );
-  let unknownHoursCount = 0;
-  const openEntries = entries.filter(({track}) => {
-    const now = track.hours.length > 0 && localTimes.get(track.timeZone);
-    if (!now) {
+  const partsByZone = getDayPartsByZone(selectDays, context);
+  const openEntries = entries.filter(({track, closingMinutes}) => {
+    const parts = closingMinutes && partsByZone.get(track.timeZone);
+    if (!parts) {
       unknownHoursCount++;
       return false;
     }
-    return (
-      (!filters.isOpenToday || isOpenLaterOnDay(track, now, nowMs)) &&
-      (!filters.isOpenThisWeekend || isOpenThisWeekend(track, now, nowMs))
-    );
+    // An indexed loop allocates nothing, unlike `some` and `for...of`.
+    for (let index = 0; index < parts.length; index++) {
+      const part = parts[index];
+      if (
+        closingMinutes[part.weekdayIndex] > part.minute &&
+        (track.closures.length === 0 ||
+          isOpenLaterOnDay(track, part, context.nowMs))
+      ) {
+        return true;
+      }
+    }
+    return false;
   });
   return {entries: openEntries, unknownHoursCount};
 }
@@ -123,7 +142,12 @@ export function filterTracks(
   for (const service of services) {
     entries = entries.filter(entry => entry.track.services.includes(service));
   }
-  return filters.isOpenToday || filters.isOpenThisWeekend
-    ? filterByOpening(entries, filters, context)
-    : {entries, unknownHoursCount: 0};
+  let result = {entries, unknownHoursCount: 0};
+  if (filters.isOpenToday) {
+    result = filterByOpening(result, today => [today], context);
+  }
+  if (filters.isOpenThisWeekend) {
+    result = filterByOpening(result, getWeekendDays, context);
+  }
+  return result;
 }

@@ -10,7 +10,8 @@ import {
   replaceTracks,
   type TrackSummary,
 } from '../domain/catalog';
-import {loadCatalog, saveCatalog} from './catalogStorage';
+import {storage} from '../storage';
+import {createCatalogStorage} from './catalogStorage';
 import {coalesceCalls} from './coalesceCalls';
 
 const EXPIRED_CURSOR_STATUS = 410;
@@ -50,6 +51,7 @@ export const useCatalogStore = create<CatalogState>(() => ({
 }));
 
 const {getState, setState} = useCatalogStore;
+const {loadCatalog, saveCatalog} = createCatalogStorage(storage);
 
 function setContent(changes: Partial<CatalogContent>): void {
   const {syncedCatalog, unsyncedTracks} = {...getState(), ...changes};

@@ -1,9 +1,9 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import {range} from 'lodash-es';
 
 import type {CatalogEntry, TrackSummary} from '../domain/catalog';
-import {storage} from '../storage';
 
-/** Increase this when `StoredCatalog` or `createSearchText` changes. */
+/** Increase this when `StoredCatalog` or `createCatalogEntry` changes. */
 const FORMAT_VERSION = 1;
 /** At most 4 KB an entry keeps a chunk under Android's 2 MB value limit. */
 export const CHUNK_SIZE = 250;
@@ -21,8 +21,17 @@ interface Manifest extends Omit<StoredCatalog, 'entries'> {
   entryCount: number;
 }
 
-/** The entries that storage holds, for finding the chunks that changed. */
-let storedEntries: CatalogEntry[] = [];
+type Database = Pick<AsyncStorage, 'getItem' | 'getMany' | 'setMany'>;
+
+export interface CatalogStorage {
+  /** Resolves to null when the catalog is absent, partial or unreadable. */
+  loadCatalog(): Promise<StoredCatalog | null>;
+  /**
+   * Writes the changed chunks and the manifest in one transaction, so that the
+   * stored cursor always matches the stored entries. Calls must not overlap.
+   */
+  saveCatalog(catalog: StoredCatalog): Promise<void>;
+}
 
 export function getChunkKey(chunkIndex: number): string {
   return `catalog/chunk/${chunkIndex}`;
@@ -36,8 +45,8 @@ function getChunk(entries: CatalogEntry[], chunkIndex: number): CatalogEntry[] {
   return entries.slice(chunkIndex * CHUNK_SIZE, (chunkIndex + 1) * CHUNK_SIZE);
 }
 
-async function readCatalog(): Promise<StoredCatalog | null> {
-  const manifestJson = await storage.getItem(MANIFEST_KEY);
+async function readCatalog(database: Database): Promise<StoredCatalog | null> {
+  const manifestJson = await database.getItem(MANIFEST_KEY);
   const {formatVersion, entryCount, ...syncState}: Manifest = JSON.parse(
     manifestJson ?? '{}',
   );
@@ -45,40 +54,21 @@ async function readCatalog(): Promise<StoredCatalog | null> {
     return null;
   }
   const keys = range(countChunks(entryCount)).map(getChunkKey);
-  const values = await storage.getMany(keys);
+  const values = await database.getMany(keys);
   const entries = keys.flatMap<CatalogEntry>(key =>
     JSON.parse(values[key] ?? '[]'),
   );
   return entries.length === entryCount ? {...syncState, entries} : null;
 }
 
-/** Resolves to null when the stored catalog is absent, partial or unreadable. */
-export async function loadCatalog(): Promise<StoredCatalog | null> {
-  const storedCatalog = await readCatalog().catch(() => null);
-  storedEntries = storedCatalog?.entries ?? [];
-  return storedCatalog;
-}
-
-/**
- * Writes the changed chunks and the manifest in one transaction, so that the
- * stored cursor always matches the stored entries. Calls must not overlap.
- */
-export async function saveCatalog({
-  entries,
-  ...syncState
-}: StoredCatalog): Promise<void> {
-  const manifest: Manifest = {
-    ...syncState,
-    formatVersion: FORMAT_VERSION,
-    entryCount: entries.length,
-  };
-  const values: Record<string, string> = {
-    [MANIFEST_KEY]: JSON.stringify(manifest),
-  };
-  const chunkCount = countChunks(
-    Math.max(entries.length, storedEntries.length),
-  );
-  for (const chunkIndex of range(chunkCount)) {
+/** Returns the JSON of each chunk that differs from `storedEntries`, by key. */
+function serializeChangedChunks(
+  entries: CatalogEntry[],
+  storedEntries: CatalogEntry[],
+): Record<string, string> {
+  const values: Record<string, string> = {};
+  const entryCount = Math.max(entries.length, storedEntries.length);
+  for (const chunkIndex of range(countChunks(entryCount))) {
     const chunk = getChunk(entries, chunkIndex);
     const storedChunk = getChunk(storedEntries, chunkIndex);
     if (
@@ -88,6 +78,28 @@ export async function saveCatalog({
       values[getChunkKey(chunkIndex)] = JSON.stringify(chunk);
     }
   }
-  await storage.setMany(values);
-  storedEntries = entries;
+  return values;
+}
+
+export function createCatalogStorage(database: Database): CatalogStorage {
+  let storedEntries: CatalogEntry[] = [];
+  return {
+    async loadCatalog() {
+      const storedCatalog = await readCatalog(database).catch(() => null);
+      storedEntries = storedCatalog?.entries ?? [];
+      return storedCatalog;
+    },
+    async saveCatalog({entries, ...syncState}) {
+      const manifest: Manifest = {
+        ...syncState,
+        formatVersion: FORMAT_VERSION,
+        entryCount: entries.length,
+      };
+      await database.setMany({
+        ...serializeChangedChunks(entries, storedEntries),
+        [MANIFEST_KEY]: JSON.stringify(manifest),
+      });
+      storedEntries = entries;
+    },
+  };
 }
