@@ -1,18 +1,23 @@
 import {millisecondsToMinutes} from 'date-fns';
 
+import {MINUTES_PER_DAY} from '../domain/localTime';
 import {i18n} from '.';
 
-/** Returns a short age such as "2 h ago". */
+const AGE_UNITS = [
+  {name: 'years', minutes: 365 * MINUTES_PER_DAY},
+  {name: 'months', minutes: 30.5 * MINUTES_PER_DAY},
+  {name: 'days', minutes: MINUTES_PER_DAY},
+  {name: 'hours', minutes: 60},
+  {name: 'minutes', minutes: 1},
+] as const;
+
+/** Returns a short age such as "2 h ago" or "3 months ago". */
 export function formatAge(timeMs: number, nowMs: number): string {
-  const minutes = millisecondsToMinutes(nowMs - timeMs);
-  const hours = Math.floor(minutes / 60);
-  if (minutes < 1) {
-    return i18n.t('tracks.age.now');
-  }
-  if (hours < 1) {
-    return i18n.t('tracks.age.minutes', {count: minutes});
-  }
-  return hours < 24
-    ? i18n.t('tracks.age.hours', {count: hours})
-    : i18n.t('tracks.age.days', {count: Math.floor(hours / 24)});
+  const ageMinutes = millisecondsToMinutes(nowMs - timeMs);
+  const unit = AGE_UNITS.find(({minutes}) => ageMinutes >= minutes);
+  return unit
+    ? i18n.t(`tracks.age.${unit.name}`, {
+        count: Math.floor(ageMinutes / unit.minutes),
+      })
+    : i18n.t('tracks.age.now');
 }

@@ -20,15 +20,17 @@ export function TrackPin({type, isSelected = false}: Props) {
   const {colors} = useTheme();
   return (
     <View aria-hidden style={styles.pin}>
-      <Svg width={WIDTH} height={HEIGHT}>
-        <Path
-          d={OUTLINE}
-          fill={isSelected ? colors.accent : colors.primary}
-          stroke={colors.surface}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={WIDTH} height={HEIGHT}>
+          <Path
+            d={OUTLINE}
+            fill={isSelected ? colors.accent : colors.primary}
+            stroke={colors.surface}
+            strokeWidth={2}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </View>
       <View style={styles.icon}>
         <Icon
           name={TRACK_TYPE_ICONS[type]}
@@ -43,8 +45,6 @@ export function TrackPin({type, isSelected = false}: Props) {
 const styles = StyleSheet.create({
   pin: {width: WIDTH, height: HEIGHT},
   icon: {
-    position: 'absolute',
-    width: WIDTH,
     height: 42,
     alignItems: 'center',
     justifyContent: 'center',

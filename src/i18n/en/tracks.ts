@@ -17,6 +17,10 @@ export const tracks = {
     hours: '{{count}} h ago',
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
+    months_one: '{{count}} month ago',
+    months_other: '{{count}} months ago',
+    years_one: '{{count}} year ago',
+    years_other: '{{count}} years ago',
   },
   status: {
     openUntil: 'Open until {{time}}',

@@ -60,7 +60,7 @@ export function LocationPromptScreen({
           style={styles.title}>
           {t('location.prompt.title')}
         </AppText>
-        <AppText color="textMuted" align="center">
+        <AppText color="textMuted" align="center" style={styles.message}>
           {t('location.prompt.message')}
         </AppText>
         <Card style={styles.privacy}>
@@ -82,6 +82,7 @@ export function LocationPromptScreen({
 const useStyles = createStyles(({colors, radii, spacing}) => ({
   content: {flexGrow: 1, justifyContent: 'center', gap: spacing.lg},
   title: {alignSelf: 'center', maxWidth: 260},
+  message: {alignSelf: 'center', maxWidth: 320},
   privacy: {
     flexDirection: 'row',
     alignItems: 'center',

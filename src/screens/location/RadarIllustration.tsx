@@ -30,8 +30,8 @@ export function RadarIllustration({size}: {size: number}) {
             cx={50}
             cy={50}
             r={radius}
-            fill={colors.tabBar}
-            fillOpacity={0.28}
+            fill={colors.locationDot}
+            fillOpacity={0.08}
           />
         ))}
       </Svg>

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useApi} from '../../api/ApiContext';
 import {useIsOffline} from '../../api/connectivity';
@@ -7,6 +8,7 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {formatAge} from '../../i18n/formatAge';
 import {syncCatalog, useCatalogStore} from '../../stores/catalog';
 import {useNowMs} from '../../stores/clock';
+import {spacing} from '../../theme';
 import {ActiveFilterChips} from './filters/ActiveFilterChips';
 import {SyncProgress} from './SyncProgress';
 
@@ -27,12 +29,13 @@ function SyncBanner() {
       ? t('tracks.sync.incomplete')
       : t('tracks.sync.lastUpdated', {age: formatAge(syncedAt, nowMs)});
   if (isOffline) {
-    return <OfflineBanner detail={detail} />;
+    return <OfflineBanner detail={detail} style={styles.banner} />;
   }
   if (syncError) {
     return (
       <Banner
         icon="sync-alert"
+        style={styles.banner}
         message={t('tracks.sync.failed')}
         detail={detail}
         action={{label: t('common.retry'), onPress: () => syncCatalog(api)}}
@@ -64,9 +67,14 @@ export function ResultBanners({
         <Banner
           tone="neutral"
           icon="clock-alert-outline"
+          style={styles.banner}
           message={t('tracks.filters.unknownHours', {count: unknownHoursCount})}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.md},
+});

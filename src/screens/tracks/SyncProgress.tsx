@@ -35,7 +35,7 @@ export function SyncProgress({loadedCount, totalCount}: Props) {
 }
 
 const useStyles = createStyles(({colors, radii, spacing}) => ({
-  card: {gap: spacing.sm, padding: spacing.md},
+  card: {gap: spacing.sm, marginBottom: spacing.md, padding: spacing.md},
   bar: {borderRadius: radii.round, backgroundColor: colors.divider},
   fill: {height: 6, borderRadius: radii.round, backgroundColor: colors.primary},
 }));

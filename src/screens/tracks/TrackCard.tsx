@@ -16,6 +16,7 @@ import {useTrackCardContent} from './useTrackCardContent';
 export const THUMBNAIL_SIZE = 88;
 const NARROW_THUMBNAIL_SIZE = 64;
 const NARROW_SCREEN_WIDTH = 360;
+const MAX_HEADING_LENGTH = 36;
 
 interface Props {
   track: TrackSummary;
@@ -29,6 +30,7 @@ export function TrackCard({track, isNearest = false}: Props) {
   const navigation = useNavigation();
   const content = useTrackCardContent(track, isNearest);
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const hasHeading = isNearest && track.name.length <= MAX_HEADING_LENGTH;
 
   function openTrack(): void {
     Keyboard.dismiss();
@@ -63,7 +65,7 @@ export function TrackCard({track, isNearest = false}: Props) {
         ]}>
         <View style={styles.titleRow}>
           <AppText
-            variant={isNearest ? 'heading' : 'bodyStrong'}
+            variant={hasHeading ? 'heading' : 'bodyStrong'}
             style={styles.name}>
             {track.name}
           </AppText>

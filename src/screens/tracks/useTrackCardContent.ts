@@ -2,6 +2,7 @@ import {compact} from 'lodash-es';
 import {useTranslation} from 'react-i18next';
 
 import {useProfile} from '../../api/profile';
+import {formatTypeAndLocality} from '../../components/trackProfile/formatTypeAndLocality';
 import {getRatingLabel} from '../../components/tracks/RatingSummary';
 import {useDistanceLabel} from '../../components/tracks/useDistanceLabel';
 import {useOpeningStatus} from '../../components/tracks/useOpeningStatus';
@@ -18,10 +19,7 @@ export function useTrackCardContent(track: TrackSummary, isNearest: boolean) {
     ({catalog}) => !catalog.indexById.has(track.id),
   );
   const isFollowed = followedTrackIds.includes(track.id);
-  const subtitle = compact([
-    t(`common.trackTypes.${track.type}`),
-    track.locality,
-  ]).join(' · ');
+  const subtitle = formatTypeAndLocality(track);
   const accessibilityLabel = compact([
     track.name,
     isNearest && t('tracks.nearest'),

@@ -36,6 +36,11 @@ export function ActiveFilterChips() {
 
 const styles = StyleSheet.create({
   // The row scrolls to the screen's edges, through its parent's margin.
-  scroller: {flexGrow: 0, marginHorizontal: -spacing.lg},
+  scroller: {
+    flexGrow: 0,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.sm,
+    marginHorizontal: -spacing.lg,
+  },
   content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

@@ -40,6 +40,8 @@ export function TrackList({entries, banners}: Props) {
 
   const hasLocation = useLocationStore(state => state.location !== null);
   const isComplete = useCatalogStore(state => state.syncedAt !== null);
+  const hasTracks = useCatalogStore(state => state.catalog.entries.length > 0);
+  const hasNoMatch = hasTracks && entries.length === 0;
   const nearestIndex = hasLocation && isComplete ? 0 : -1;
 
   const renderCard = useCallback<ListRenderItem<CatalogEntry>>(
@@ -61,8 +63,8 @@ export function TrackList({entries, banners}: Props) {
       }
       renderItem={renderCard}
       ListHeaderComponent={
-        <View style={styles.header}>
-          <LocationBanner />
+        <View style={hasNoMatch && styles.bannersOnly}>
+          {!hasNoMatch && <LocationBanner />}
           {banners}
         </View>
       }
@@ -78,6 +80,6 @@ export function TrackList({entries, banners}: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.xs},
-  item: {paddingVertical: spacing.md / 2},
+  bannersOnly: {paddingTop: spacing.sm},
+  item: {paddingBottom: spacing.md},
 });

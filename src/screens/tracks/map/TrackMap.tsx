@@ -104,7 +104,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   banners: {
-    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     pointerEvents: 'box-none',

@@ -8,7 +8,7 @@ import {useCatalogStore} from '../../../stores/catalog';
 import {useFilterStore} from '../../../stores/filters';
 import {useLocationStore} from '../../../stores/location';
 
-const NEAREST_TRACK_COUNT = 6;
+const NEAREST_TRACK_COUNT = 4;
 const SEARCH_RESULT_COUNT = 25;
 /** The smallest spans in degrees: about 10 km and 200 m. */
 const MIN_OVERVIEW_DELTA = 0.1;
