@@ -30,7 +30,7 @@ UNAUTHENTICATED_CLOSE_CODE = 4401
 RETRY_DELAY_SECONDS = 1
 
 SELECT_RECIPIENTS = (
-    select(SignIn.id, SignIn.user_id, User.notifications_enabled)
+    select(SignIn.id, User.notifications_enabled)
     .join(User)
     .where(SignIn.id == any_(bindparam("sign_in_ids", type_=ARRAY(Uuid))))
 )
@@ -56,13 +56,13 @@ async def signal_relays(resources: Resources) -> None:
 
 def queue_change(change: AnyRow, recipients: Mapping[Subscriber, AnyRow]) -> None:
     """Queue a row of SELECT_CHANGES for the subscribers that have not had it."""
-    sequence, sender_id = change.change_sequence, change.sender_id
+    sequence = change.change_sequence
     alerting_frame = build_frame(change, may_alert=True).model_dump_json()
     silent_frame = build_frame(change, may_alert=False).model_dump_json()
     for subscriber, recipient in recipients.items():
         if subscriber.position < sequence:
             subscriber.position = sequence
-            may_alert = recipient.notifications_enabled and recipient.user_id != sender_id
+            may_alert = recipient.notifications_enabled
             subscriber.outbox.put_nowait(alerting_frame if may_alert else silent_frame)
 
 

@@ -21,9 +21,7 @@ UPDATES_PAGE_SIZE = 100
 CATCH_UP_PERIOD = timedelta(days=7)
 
 SELECT_CHANGES = (
-    SELECT_NOTICES.add_columns(
-        TrackNotice.change_sequence, TrackNotice.sender_id, CatalogEntry.summary_json
-    )
+    SELECT_NOTICES.add_columns(TrackNotice.change_sequence, CatalogEntry.summary_json)
     .outerjoin(CatalogEntry, CatalogEntry.track_id == TrackNotice.track_id)
     .where(TrackNotice.change_sequence > bindparam("after"))
     .order_by(TrackNotice.change_sequence)
@@ -56,10 +54,7 @@ async def list_updates(session: AsyncSession, user_id: UUID, after: int | None) 
     result = await session.execute(SELECT_READER_CHANGES, {"reader_id": user_id, "after": after})
     changes = result.all()
     return NoticeUpdates(
-        frames=[
-            build_frame(change, may_alert=change.is_alert_enabled and change.sender_id != user_id)
-            for change in changes
-        ],
+        frames=[build_frame(change, may_alert=change.is_alert_enabled) for change in changes],
         after=changes[-1].change_sequence if changes else after,
         has_more=len(changes) == UPDATES_PAGE_SIZE,
     )

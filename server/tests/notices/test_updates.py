@@ -65,12 +65,12 @@ async def test_notice_does_not_alert_when_notifications_are_off(
     assert not frame["shouldAlert"]
 
 
-async def test_notice_does_not_alert_its_sender(client, track_admin, track):
+async def test_notice_alerts_its_sender(client, track_admin, track):
     await send_notice(client, track_admin, track)
 
     [frame] = (await get_updates(client, track_admin, after=0))["frames"]
 
-    assert not frame["shouldAlert"]
+    assert frame["shouldAlert"]
 
 
 async def test_catch_up_pages_through_the_last_seven_days(client, rider, track, insert_notices):

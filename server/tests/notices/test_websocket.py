@@ -75,11 +75,11 @@ async def test_frame_is_silent_once_notifications_are_turned_off(
     assert not (await receive_frame(rider_socket))["shouldAlert"]
 
 
-async def test_frame_is_silent_for_the_sender(port, track_admin, broadcast_notice):
+async def test_frame_alerts_the_devices_of_the_sender(port, track_admin, broadcast_notice):
     async with open_authenticated_socket(port, track_admin) as sender_socket:
         await broadcast_notice()
 
-        assert not (await receive_frame(sender_socket))["shouldAlert"]
+        assert (await receive_frame(sender_socket))["shouldAlert"]
 
 
 @pytest.mark.parametrize(
