@@ -42,8 +42,8 @@ def _find_header(lines: list[str]) -> tuple[int, str]:
             if match_field_names(line.split(delimiter)) >= REQUIRED_FIELD_NAMES:
                 return index, delimiter
     raise UnreadableFileError(
-        f"no header row in the first {MAX_HEADER_LINE_NUMBER} lines: expected the columns "
-        "name, latitude (or lat) and longitude (or lng, lon, long)"
+        f"not a JSON object, and no header row of CSV in the first {MAX_HEADER_LINE_NUMBER} lines: "
+        "expected the columns name, latitude (or lat) and longitude (or lng, lon, long)"
     )
 
 

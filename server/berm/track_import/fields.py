@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 from berm.geocoding.normalization import normalize_name
 
@@ -19,6 +20,8 @@ _FIELD_KEYS = {
 }
 # Control characters and lone surrogates, some of which PostgreSQL cannot store.
 _UNPRINTABLE_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
+# Every row of a file has the same keys.
+_normalize_key = lru_cache(normalize_name)
 
 
 def match_field_names(keys: Iterable[str]) -> set[str]:
@@ -32,7 +35,7 @@ def extract_fields(items: Iterable[tuple[str, object]]) -> dict[str, str]:
     values: dict[str, str] = {}
     for key, value in items:
         if isinstance(value, str | int | float) and (text := _clean_text(str(value))):
-            values.setdefault(normalize_name(key), text)
+            values.setdefault(_normalize_key(key), text)
     return {
         name: next((values[alias] for alias in aliases if alias in values), "")
         for name, aliases in _FIELD_KEYS.items()

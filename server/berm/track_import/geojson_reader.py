@@ -2,12 +2,14 @@
 
 from collections.abc import Iterator
 
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, FiniteFloat, TypeAdapter, ValidationError
 
 from berm.track_import.fields import extract_fields
 from berm.track_import.geometry import compute_center_fields
 from berm.track_import.openstreetmap import extract_tag_fields, find_track_sport, is_element_id
 from berm.track_import.records import RecordMessage, SourceFile, SourceRecord
+
+_POINT_ADAPTER = TypeAdapter(tuple[FiniteFloat, FiniteFloat])
 
 
 class _Geometry(BaseModel):
@@ -72,8 +74,8 @@ def _iterate_geometry_points(geometry: _Geometry) -> Iterator[tuple[float, float
 def _iterate_points(coordinates: object) -> Iterator[tuple[float, float]]:
     """Yield (lat, lng) for each position in the nested lists of `coordinates`."""
     match coordinates:
-        case [int() | float() as lng, int() | float() as lat, *_]:
-            yield lat, lng
-        case list():
+        case [list(), *_]:
             for child in coordinates:
                 yield from _iterate_points(child)
+        case [lng, lat, *_]:
+            yield _POINT_ADAPTER.validate_python((lat, lng))

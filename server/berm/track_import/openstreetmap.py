@@ -3,6 +3,7 @@
 import re
 from collections.abc import Mapping
 
+from berm.geocoding.normalization import normalize_name
 from berm.track_import.fields import extract_fields
 
 TRACK_SPORTS = ("motocross", "supercross", "enduro")
@@ -18,7 +19,7 @@ def find_track_sport(tags: Mapping[str, object]) -> str | None:
     """Return the track type in the `sport` tag, or None for other sports and closed tracks."""
     if "yes" in (tags.get("disused"), tags.get("abandoned")):
         return None
-    sports = [sport.strip() for sport in str(tags.get("sport", "")).lower().split(";")]
+    sports = [normalize_name(sport) for sport in re.split("[;,]", str(tags.get("sport", "")))]
     return next((sport for sport in TRACK_SPORTS if sport in sports), None)
 
 

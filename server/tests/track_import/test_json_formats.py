@@ -44,7 +44,7 @@ async def test_overpass_output_mode_gives_the_position(import_file, select_track
 
 async def test_overpass_answer_imported_twice_adds_only_its_tracks_once(import_file, select_tracks):
     elements = [
-        build_way(1, {"sport": "karting;motocross", "name": "Valle Rojo"}),
+        build_way(1, {"sport": "karting; Motocross", "name": "Valle Rojo"}),
         build_way(2, {"sport": "motocross"}),
         build_way(3, {"sport": "karting", "name": "Kartódromo"}),
         build_way(4, {"sport": "motocross", "name": "Old track", "disused": "yes"}),
@@ -81,6 +81,7 @@ async def test_overpass_element_without_a_position_is_reported(import_file):
     "geometry",
     [
         POINT,
+        {"type": "Point", "coordinates": ["2.25", "41.56"]},
         {"type": "LineString", "coordinates": RING},
         {"type": "MultiPolygon", "coordinates": [[RING]]},
         {"type": "GeometryCollection", "geometries": [POINT]},
