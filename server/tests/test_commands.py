@@ -1,13 +1,5 @@
-import asyncio
-
-from typer.testing import CliRunner
-
-from berm import cli
+from tests.support.commands import run_command
 from tests.support.environment import find_free_port
-
-
-async def run_command(*arguments, **variables):
-    return await asyncio.to_thread(CliRunner().invoke, cli.app, arguments, env=variables)
 
 
 async def test_grant_platform_admin_changes_the_role(client, rider):

@@ -18,7 +18,7 @@ async def test_api_log_holds_no_password_token_position_or_place_query(
     log_path = tmp_path / "api.log"
 
     with run_api_process(log_path) as base_url:
-        async with AsyncClient(base_url=base_url, timeout=60) as client:
+        async with AsyncClient(base_url=base_url, timeout=60, trust_env=False) as client:
             tokens = (await sign_in(client, rider.email, PASSWORD)).json()
             await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
             await client.post("/auth/register", json={"password": PASSWORD})

@@ -1,9 +1,8 @@
 from alembic import command
 from alembic.util import CommandError
-from typer.testing import CliRunner
 
-from berm.cli import app
 from berm.migrations.commands import create_alembic_config
+from tests.support.commands import run_command
 from tests.support.databases import create_empty_database, create_sync_engine
 
 
@@ -16,15 +15,15 @@ def describe_schema_differences(database_url):
     return None
 
 
-def test_migrating_an_empty_database_produces_the_models_schema():
+async def test_migrating_an_empty_database_produces_the_models_schema():
     with create_empty_database() as url:
-        result = CliRunner().invoke(app, ["migrate"], env={"DATABASE_URL": url})
+        result = await run_command("migrate", DATABASE_URL=url)
 
         assert result.exit_code == 0
         assert describe_schema_differences(url) is None
 
 
-def test_migrating_a_current_database_succeeds(database_url):
-    result = CliRunner().invoke(app, ["migrate"], env={"DATABASE_URL": database_url})
+async def test_migrating_a_current_database_succeeds(database_url):
+    result = await run_command("migrate", DATABASE_URL=database_url)
 
     assert result.exit_code == 0
