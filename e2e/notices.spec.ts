@@ -228,7 +228,7 @@ test('the inbox is readable after reopening the app offline', async ({
     .poll(async () =>
       JSON.stringify(await page.context().storageState({indexedDB: true})),
     )
-    .toContain(CLOSURE.title);
+    .toContain(CLOSURE.body);
 
   await phone.goOffline();
   await phone.openApp();

@@ -4,11 +4,13 @@ import {getRetraction} from '../domain/notices';
 import {i18n} from '../i18n';
 import {updateDeliveryState} from './deliveryState';
 
+type Notice = Schemas['Notice'];
+
 /** After a long absence, only the newest notices alert. The inbox has the rest. */
 export const MAX_ALERT_COUNT = 5;
 const MAX_ANNOUNCED_ID_COUNT = 1000;
 
-function createNotification(notice: Schemas['Notice']): SystemNotification {
+function createNotification(notice: Notice): SystemNotification {
   const retraction = getRetraction(notice);
   return {
     id: notice.id,
@@ -20,32 +22,32 @@ function createNotification(notice: Schemas['Notice']): SystemNotification {
   };
 }
 
+/** Records `notices` as announced, and returns those that were not already. */
+async function claimNotices(notices: Notice[]): Promise<Notice[]> {
+  let newNotices: Notice[] = [];
+  await updateDeliveryState(state => {
+    newNotices = notices.filter(({id}) => !state.announcedIds.includes(id));
+    const announcedIds = [...state.announcedIds, ...newNotices.map(({id}) => id)];
+    return {...state, announcedIds: announcedIds.slice(-MAX_ANNOUNCED_ID_COUNT)};
+  });
+  return newNotices;
+}
+
 /** Alerts once for each new notice, and rewrites the retracted ones. */
-export function announceFrames(
+export async function announceFrames(
   frames: Schemas['NoticeFrame'][],
   notifier: SystemNotifier,
 ): Promise<void> {
-  return updateDeliveryState(async state => {
-    const newNotices = [];
-    for (const {notice, shouldAlert} of frames) {
-      if (getRetraction(notice)) {
-        await notifier.updateNotification(createNotification(notice));
-      } else if (shouldAlert && !state.announcedIds.includes(notice.id)) {
-        newNotices.push(notice);
-      }
-    }
-    for (const notice of newNotices.slice(-MAX_ALERT_COUNT)) {
-      if ((await notifier.checkPermission()) === 'granted') {
-        await notifier.showNotification(createNotification(notice));
-      }
-    }
-    const announcedIds = [
-      ...state.announcedIds,
-      ...newNotices.map(({id}) => id),
-    ];
-    return {
-      ...state,
-      announcedIds: announcedIds.slice(-MAX_ANNOUNCED_ID_COUNT),
-    };
-  });
+  const newNotices = await claimNotices(
+    frames.filter(frame => frame.shouldAlert).map(frame => frame.notice),
+  );
+  if ((await notifier.checkPermission()) !== 'granted') {
+    return;
+  }
+  for (const notice of newNotices.slice(-MAX_ALERT_COUNT)) {
+    await notifier.showNotification(createNotification(notice));
+  }
+  for (const notice of frames.map(frame => frame.notice).filter(getRetraction)) {
+    await notifier.updateNotification(createNotification(notice));
+  }
 }

@@ -29,5 +29,5 @@ export async function catchUp({
     ({after, hasMore} = page);
   }
   await deliverFrames(frames);
-  await updateDeliveryState(async state => ({...state, after}));
+  await updateDeliveryState(state => ({...state, after}));
 }

@@ -23,10 +23,10 @@ export async function loadDeliveryState(): Promise<DeliveryState> {
  * JavaScript runtime, so each sees what the other has announced.
  */
 export function updateDeliveryState(
-  getNextState: (state: DeliveryState) => Promise<DeliveryState>,
+  getNextState: (state: DeliveryState) => DeliveryState,
 ): Promise<void> {
   lastUpdate = lastUpdate.catch(noop).then(async () => {
-    const nextState = await getNextState(await loadDeliveryState());
+    const nextState = getNextState(await loadDeliveryState());
     await storage.setItem(STORAGE_KEY, JSON.stringify(nextState));
   });
   return lastUpdate;
