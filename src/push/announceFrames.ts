@@ -27,8 +27,14 @@ async function claimNotices(notices: Notice[]): Promise<Notice[]> {
   let newNotices: Notice[] = [];
   await updateDeliveryState(state => {
     newNotices = notices.filter(({id}) => !state.announcedIds.includes(id));
-    const announcedIds = [...state.announcedIds, ...newNotices.map(({id}) => id)];
-    return {...state, announcedIds: announcedIds.slice(-MAX_ANNOUNCED_ID_COUNT)};
+    const announcedIds = [
+      ...state.announcedIds,
+      ...newNotices.map(({id}) => id),
+    ];
+    return {
+      ...state,
+      announcedIds: announcedIds.slice(-MAX_ANNOUNCED_ID_COUNT),
+    };
   });
   return newNotices;
 }
@@ -47,7 +53,9 @@ export async function announceFrames(
   for (const notice of newNotices.slice(-MAX_ALERT_COUNT)) {
     await notifier.showNotification(createNotification(notice));
   }
-  for (const notice of frames.map(frame => frame.notice).filter(getRetraction)) {
+  for (const notice of frames
+    .map(frame => frame.notice)
+    .filter(getRetraction)) {
     await notifier.updateNotification(createNotification(notice));
   }
 }
