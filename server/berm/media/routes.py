@@ -17,6 +17,8 @@ FILE_HEADERS = {
     "Cache-Control": "public, max-age=31536000, immutable",
     "X-Content-Type-Options": "nosniff",
 }
+# Each chunk costs a round trip to a thread, and the default is 64 KB.
+CHUNK_BYTES = 512 * 1024
 
 MediaKey = Annotated[str, Path(pattern=storage.MEDIA_KEY_PATTERN)]
 
@@ -46,4 +48,6 @@ async def get_media_thumbnail(key: MediaKey, resources: AppResources) -> FileRes
 async def build_file_response(path: pathlib.Path) -> FileResponse:
     if not await asyncio.to_thread(path.is_file):
         raise NotFoundError("No media file has this key.")
-    return FileResponse(path, headers=FILE_HEADERS)
+    response = FileResponse(path, headers=FILE_HEADERS)
+    response.chunk_size = CHUNK_BYTES
+    return response
