@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import {sortedIndex} from 'lodash-es';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +7,7 @@ import {AppText} from '../../../components/AppText';
 import {Section} from '../../../components/Section';
 import {convertToKm} from '../../../domain/distance';
 import {useLocationStore} from '../../../stores/location';
-import {sizes, useTheme} from '../../../theme';
+import {StepSlider} from './StepSlider';
 import {useRadiusFormatter} from './useRadiusFormatter';
 
 /** The slider's stops, finer at short range. One more stop means "any". */
@@ -27,13 +26,11 @@ interface Props {
 
 export function DistanceSlider({maxDistanceKm, onChange}: Props) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {units} = useProfile();
   const formatRadius = useRadiusFormatter();
   const hasLocation = useLocationStore(state => state.location !== null);
   const stopsKm = STOPS[units].map(stop => convertToKm(stop, units));
   const radiusKm = hasLocation ? maxDistanceKm : null;
-  const stopIndex = sortedIndex(stopsKm, radiusKm ?? Infinity);
   const valueLabel =
     radiusKm === null
       ? t('tracks.filters.anyDistance')
@@ -50,23 +47,13 @@ export function DistanceSlider({maxDistanceKm, onChange}: Props) {
         </AppText>
       }>
       <View>
-        <Slider
-          aria-label={t('tracks.filters.maxDistance')}
-          aria-valuemin={0}
-          aria-valuemax={stopsKm.length}
-          aria-valuenow={stopIndex}
-          aria-valuetext={valueLabel}
-          disabled={!hasLocation}
-          minimumValue={0}
+        <StepSlider
+          label={t('tracks.filters.maxDistance')}
+          valueLabel={valueLabel}
+          value={sortedIndex(stopsKm, radiusKm ?? Infinity)}
           maximumValue={stopsKm.length}
-          step={1}
-          value={stopIndex}
-          onValueChange={index => onChange(stopsKm[index] ?? null)}
-          tapToSeek
-          minimumTrackTintColor={hasLocation ? colors.primary : colors.divider}
-          maximumTrackTintColor={colors.divider}
-          thumbTintColor={hasLocation ? colors.primary : colors.outline}
-          style={styles.slider}
+          disabled={!hasLocation}
+          onChange={stopIndex => onChange(stopsKm[stopIndex] ?? null)}
         />
         <View style={styles.captions}>
           <AppText variant="caption" color="textMuted">
@@ -86,6 +73,5 @@ export function DistanceSlider({maxDistanceKm, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  slider: {height: sizes.touchTarget},
   captions: {flexDirection: 'row', justifyContent: 'space-between'},
 });

@@ -42,15 +42,17 @@ export function TrackList({entries, banners}: Props) {
   const isComplete = useCatalogStore(state => state.syncedAt !== null);
   const hasTracks = useCatalogStore(state => state.catalog.entries.length > 0);
   const hasNoMatch = hasTracks && entries.length === 0;
-  const nearestIndex = hasLocation && isComplete ? 0 : -1;
+  // FlashList does not re-render an item whose index alone has changed.
+  const nearestId =
+    hasLocation && isComplete ? entries[0]?.track.id : undefined;
 
   const renderCard = useCallback<ListRenderItem<CatalogEntry>>(
-    ({item, index}) => (
+    ({item: {track}}) => (
       <Animated.View style={[styles.item, transitionStyle]}>
-        <TrackCard track={item.track} isNearest={index === nearestIndex} />
+        <TrackCard track={track} isNearest={track.id === nearestId} />
       </Animated.View>
     ),
-    [nearestIndex, transitionStyle],
+    [nearestId, transitionStyle],
   );
 
   return (
@@ -58,8 +60,8 @@ export function TrackList({entries, banners}: Props) {
       ref={listRef}
       data={entries}
       keyExtractor={getTrackId}
-      getItemType={(_, index) =>
-        index === nearestIndex ? 'nearest' : 'compact'
+      getItemType={({track}) =>
+        track.id === nearestId ? 'nearest' : 'compact'
       }
       renderItem={renderCard}
       ListHeaderComponent={
