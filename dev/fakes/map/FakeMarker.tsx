@@ -1,5 +1,5 @@
 import {divIcon, type Map as LeafletMap, marker} from 'leaflet';
-import {useEffect, useState} from 'react';
+import {type MouseEvent, useEffect, useState} from 'react';
 import {createPortal} from 'react-dom';
 
 import type {MapMarker} from '../../../src/contexts/deviceTypes';
@@ -15,13 +15,17 @@ export function FakeMarker({map, item}: {map: LeafletMap; item: MapMarker}) {
       icon: divIcon({html: element, className: '', iconSize: [0, 0]}),
       keyboard: false,
       zIndexOffset: zIndex * Z_INDEX_STEP,
-    });
-    // Leaflet passes a click to the map unless the marker has a listener.
-    layer.on('click', () => {}).addTo(map);
+    }).addTo(map);
     return () => {
       layer.remove();
     };
   }, [map, element, position.lat, position.lng, zIndex]);
+
+  function handleClick(event: MouseEvent) {
+    // Leaflet would otherwise report a press on the map too.
+    event.stopPropagation();
+    onPress?.();
+  }
 
   const Tag = onPress ? 'button' : 'div';
   return createPortal(
@@ -29,7 +33,7 @@ export function FakeMarker({map, item}: {map: LeafletMap; item: MapMarker}) {
       className={`map-marker ${anchor}`}
       role={onPress ? undefined : 'img'}
       aria-label={accessibilityLabel}
-      onClick={onPress}>
+      onClick={handleClick}>
       {item.content}
     </Tag>,
     element,
