@@ -89,6 +89,21 @@ scene.describe('with the catalog', () => {
     await expect(getCallout(page)).toBeVisible();
   });
 
+  scene('map callout for one site', async ({page}) => {
+    await searchForTrack(page, 'las lomas');
+    await expect(getNearestCard(page)).toContainText('Las Lomas');
+    await openMap(page);
+    await getMarker(page, '2 tracks').click();
+
+    await expect(getCallout(page)).toBeVisible();
+  });
+
+  scene('list with closures', async ({page}) => {
+    await searchForTrack(page, 'el ar');
+
+    await expect(page.getByText(/^Closed until/)).toBeVisible();
+  });
+
   scene('map offline without match', async ({phone, page}) => {
     await openMap(page);
     await phone.goOffline();
@@ -102,14 +117,14 @@ scene('long names and a pending track', async ({backend, phone, page}) => {
   const user = await backend.createUser();
   await backend.createTrack({name: LONG_NAME, distanceKm: 0.4});
   await backend.createTrack({
-    name: 'Circuito Nuevo',
+    name: 'Mancomunidad MX',
     distanceKm: 900,
     admin: user,
     status: 'pending',
   });
   await backend.createTrack({name: LONG_NAME, distanceKm: 1234.5});
   await phone.signIn(user);
-  await searchForTrack(page, 'circuito n');
+  await searchForTrack(page, 'mancomunidad');
 
   await expect(page.getByText('1,234.5 km')).toBeVisible();
 });

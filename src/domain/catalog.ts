@@ -1,6 +1,8 @@
 import type {Schemas} from '../api/types';
+import {projectLat} from './mapRegion';
 import {getClosingMinutes} from './openingStatus';
 import {createSearchText} from './search';
+import {createServiceMask} from './services';
 
 export type TrackSummary = Schemas['TrackSummary'];
 
@@ -8,7 +10,9 @@ export type TrackSummary = Schemas['TrackSummary'];
 export interface CatalogEntry {
   track: TrackSummary;
   searchText: string;
+  serviceMask: number;
   closingMinutes: number[] | null;
+  mercatorY: number;
 }
 
 /** An immutable set of tracks. The order of `entries` has no meaning. */
@@ -21,7 +25,9 @@ export function createCatalogEntry(track: TrackSummary): CatalogEntry {
   return {
     track,
     searchText: createSearchText(track.name),
+    serviceMask: createServiceMask(track.services),
     closingMinutes: getClosingMinutes(track.hours),
+    mercatorY: projectLat(track.lat),
   };
 }
 

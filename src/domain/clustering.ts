@@ -1,7 +1,7 @@
 import type {CatalogEntry, TrackSummary} from './catalog';
 import type {Coordinates, MapRegion} from './coordinates';
-import {getDistanceKm, RADIANS_PER_DEGREE} from './distance';
-import {MAX_MAP_LAT} from './mapRegion';
+import {getDistanceKm} from './distance';
+import {projectLat} from './mapRegion';
 
 /** Markers closer than this, in points, would overlap. */
 const MARKER_SPACING = 52;
@@ -10,7 +10,7 @@ const MARGIN_CELL_COUNT = 1;
 /** Zooming in does not usefully separate tracks that are closer than this. */
 const SAME_SITE_RADIUS_KM = 0.05;
 
-const {asinh, atan, ceil, floor, hypot, log2, max, min, sinh, tan} = Math;
+const {ceil, floor, hypot, log2, max} = Math;
 
 /** One marker: a single track, or several that are close at this zoom. */
 export interface Cluster {
@@ -24,15 +24,6 @@ interface Cell {
   lngSum: number;
 }
 
-/** Returns the Mercator y of `lat`, on the same scale as longitude. */
-function projectLat(lat: number): number {
-  return asinh(tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
-function unprojectLat(y: number): number {
-  return atan(sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
 /**
  * Groups the tracks in and around `region` by square cells of `cellSize`
  * degrees. The grid is fixed to the globe, so that panning keeps the groups.
@@ -42,12 +33,9 @@ function groupByCell(
   region: MapRegion,
   cellSize: number,
 ): Cell[] {
-  const getRow = (lat: number): number =>
-    floor(projectLat(min(max(lat, -MAX_MAP_LAT), MAX_MAP_LAT)) / cellSize);
+  const getRow = (lat: number): number => floor(projectLat(lat) / cellSize);
   const firstRow = getRow(region.lat - region.latDelta / 2) - MARGIN_CELL_COUNT;
   const lastRow = getRow(region.lat + region.latDelta / 2) + MARGIN_CELL_COUNT;
-  const south = unprojectLat(firstRow * cellSize);
-  const north = unprojectLat((lastRow + 1) * cellSize);
   const firstColumn =
     floor((region.lng - region.lngDelta / 2) / cellSize) - MARGIN_CELL_COUNT;
   const west = firstColumn * cellSize;
@@ -55,16 +43,17 @@ function groupByCell(
     ceil(region.lngDelta / cellSize) + 1 + 2 * MARGIN_CELL_COUNT;
 
   const cells = new Map<number, Cell>();
-  entries.forEach(({track}) => {
-    const {lat, lng} = track;
-    if (lat < south || lat >= north) {
+  entries.forEach(({track, mercatorY}) => {
+    const row = floor(mercatorY / cellSize);
+    if (row < firstRow || row > lastRow) {
       return;
     }
+    const {lat, lng} = track;
     const column = floor(((lng - west + 720) % 360) / cellSize);
     if (column >= columnCount) {
       return;
     }
-    const key = floor(projectLat(lat) / cellSize) * columnCount + column;
+    const key = row * columnCount + column;
     const cell = cells.get(key);
     if (cell) {
       cell.tracks.push(track);
@@ -83,7 +72,9 @@ function mergeCells(cells: Cell[], spacingDegrees: number): Cluster[] {
   cells.sort((first, second) => second.tracks.length - first.tracks.length);
   for (const {tracks, latSum, lngSum} of cells) {
     const position = {lat: latSum / tracks.length, lng: lngSum / tracks.length};
-    const y = projectLat(position.lat);
+    // A single track's pin stands above its position.
+    const yOffset = tracks.length === 1 ? spacingDegrees / 2 : 0;
+    const y = projectLat(position.lat) + yOffset;
     const overlapped = placed.find(
       other =>
         hypot(other.cluster.position.lng - position.lng, other.y - y) <

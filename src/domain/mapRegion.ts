@@ -1,12 +1,13 @@
 import type {Coordinates, MapRegion} from './coordinates';
+import {RADIANS_PER_DEGREE} from './distance';
 
 /** The Mercator projection of map tiles ends at this latitude. */
-export const MAX_MAP_LAT = 85;
+const MAX_MAP_LAT = 85;
 
 const MAX_LAT_DELTA = 140;
 const MAX_LNG_DELTA = 340;
 /** Leaves room around the outermost positions for their markers. */
-const PADDING_FACTOR = 1.5;
+const PADDING_FACTOR = 1.8;
 
 export const WORLD_REGION: MapRegion = {
   lat: 30,
@@ -15,8 +16,14 @@ export const WORLD_REGION: MapRegion = {
   lngDelta: 120,
 };
 
+/** Returns the Mercator y of `lat`, on the same scale as longitude. */
+export function projectLat(lat: number): number {
+  const mapLat = Math.min(Math.max(lat, -MAX_MAP_LAT), MAX_MAP_LAT);
+  return Math.asinh(Math.tan(mapLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+}
+
 /** Returns the equivalent of `lng` in the range [-180, 180). */
-export function wrapLongitude(lng: number): number {
+function wrapLongitude(lng: number): number {
   return lng - 360 * Math.floor((lng + 180) / 360);
 }
 

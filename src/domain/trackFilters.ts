@@ -11,6 +11,7 @@ import {
 } from './localTime';
 import {isOpenLaterOnDay} from './openingStatus';
 import {filterBySearch} from './search';
+import {filterByServices} from './services';
 
 export interface TrackFilters {
   /** A track matches any of these. Empty matches every type. */
@@ -139,8 +140,8 @@ export function filterTracks(
   if (types.length > 0) {
     entries = entries.filter(entry => types.includes(entry.track.type));
   }
-  for (const service of services) {
-    entries = entries.filter(entry => entry.track.services.includes(service));
+  if (services.length > 0) {
+    entries = filterByServices(entries, services);
   }
   let result = {entries, unknownHoursCount: 0};
   if (filters.isOpenToday) {

@@ -4,7 +4,7 @@ import {range} from 'lodash-es';
 import type {CatalogEntry, TrackSummary} from '../domain/catalog';
 
 /** Increase this when `StoredCatalog` or `createCatalogEntry` changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** At most 4 KB an entry keeps a chunk under Android's 2 MB value limit. */
 export const CHUNK_SIZE = 250;
 export const MANIFEST_KEY = 'catalog/manifest';

@@ -7,10 +7,9 @@ import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/Pill';
 import {Touchable} from '../../components/Touchable';
 import {TrackPicture} from '../../components/TrackPicture';
-import {RatingSummary} from '../../components/tracks/RatingSummary';
-import {StatusPill} from '../../components/tracks/StatusPill';
 import type {TrackSummary} from '../../domain/catalog';
 import {createStyles} from '../../theme';
+import {TrackCardStatus} from './TrackCardStatus';
 import {useTrackCardContent} from './useTrackCardContent';
 
 export const THUMBNAIL_SIZE = 88;
@@ -22,9 +21,11 @@ interface Props {
   track: TrackSummary;
   /** Draws the large card, with the picture on top. */
   isNearest?: boolean;
+  /** Says that the distance is a straight line, where no banner does. */
+  hasDistanceNote?: boolean;
 }
 
-export function TrackCard({track, isNearest = false}: Props) {
+export function TrackCard({track, isNearest = false, hasDistanceNote}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -82,25 +83,20 @@ export function TrackCard({track, isNearest = false}: Props) {
             {content.subtitle}
           </AppText>
           {content.isFollowed && <Icon name="bell-ring" size={14} />}
-        </View>
-        <View style={styles.statusRow}>
-          {content.isPending && (
-            <Pill
-              tone="warning"
-              icon="timer-sand"
-              label={t('common.trackStatuses.pending')}
-            />
-          )}
-          {content.statusLabels.map(statusLabel => (
-            <StatusPill key={statusLabel.tone} {...statusLabel} />
-          ))}
-          {!content.isPending && (
-            <View
-              style={content.statusLabels.length > 0 && styles.trailingRating}>
-              <RatingSummary track={track} />
-            </View>
+          {hasDistanceNote && content.distance && (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              style={styles.trailing}>
+              {t('tracks.straightLine')}
+            </AppText>
           )}
         </View>
+        <TrackCardStatus
+          track={track}
+          isPending={content.isPending}
+          statusLabels={content.statusLabels}
+        />
       </View>
     </Touchable>
   );
@@ -136,11 +132,5 @@ const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
   name: {flexGrow: 1, flexBasis: '55%', minWidth: 0},
   subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   subtitle: {flexShrink: 1},
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  trailingRating: {marginLeft: 'auto'},
+  trailing: {marginLeft: 'auto'},
 }));

@@ -34,7 +34,7 @@ function getTrackId({track}: CatalogEntry): string {
 export function TrackList({entries, banners}: Props) {
   const listRef = useRef<FlashListRef<CatalogEntry>>(null);
   const paddingBottom = useBottomPadding();
-  const {isRefreshing, refreshList} = usePullToRefresh();
+  const refreshControl = usePullToRefresh();
   const transitionStyle = useResultTransition(listRef);
   useScrollToTop(listRef);
 
@@ -72,8 +72,7 @@ export function TrackList({entries, banners}: Props) {
       }
       ListEmptyComponent={EmptyList}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingHorizontal: spacing.lg, paddingBottom}}

@@ -1,8 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useState} from 'react';
 
 import {useApi} from '../../../api/ApiContext';
 import {PROFILE_QUERY_KEY} from '../../../api/profile';
+import {useRefreshControl} from '../../../components/useRefreshControl';
 import {useDeviceServices} from '../../../contexts/DeviceServices';
 import {syncCatalog} from '../../../stores/catalog';
 import {refreshLocation} from '../../../stores/location';
@@ -12,14 +12,11 @@ export function usePullToRefresh() {
   const api = useApi();
   const queryClient = useQueryClient();
   const {location: provider} = useDeviceServices();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    queryClient.invalidateQueries({queryKey: PROFILE_QUERY_KEY});
-    await Promise.all([syncCatalog(api), refreshLocation(provider)]);
-    setIsRefreshing(false);
-  }
-
-  return {isRefreshing, refreshList};
+  return useRefreshControl(() =>
+    Promise.all([
+      syncCatalog(api),
+      refreshLocation(provider),
+      queryClient.invalidateQueries({queryKey: PROFILE_QUERY_KEY}),
+    ]),
+  );
 }

@@ -27,7 +27,7 @@ export function MapCallout({entries}: {entries: CatalogEntry[]}) {
         keyExtractor={({track}) => track.id}
         renderItem={({item}) => (
           <View style={{width: cardWidth}}>
-            <TrackCard track={item.track} />
+            <TrackCard track={item.track} hasDistanceNote />
           </View>
         )}
         snapToInterval={cardWidth + spacing.sm}
@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    // Keeps the map provider's credit visible.
+    paddingBottom: spacing.xxl,
   },
 });

@@ -98,7 +98,7 @@ export function TrackMap({entries, banners}: Props) {
 const styles = StyleSheet.create({
   container: {
     flex: 1,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
