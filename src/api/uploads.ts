@@ -5,7 +5,7 @@ import type {Schemas} from './types';
 
 export type MediaKind = 'photo' | 'video';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const INACTIVITY_TIMEOUT_MS = 30_000;
 /** Applies after the last byte, while the server converts the file. */
 export const PROCESSING_TIMEOUT_MS = 120_000;
@@ -40,8 +40,8 @@ export function findExceededLimit(
   if ((byteCount ?? 0) > MAX_BYTE_COUNTS[kind]) {
     return `${kind}_too_large` as const;
   }
-  // The server tolerates a fraction of a second over the limit.
-  return Math.floor(durationSeconds ?? 0) > MAX_VIDEO_SECONDS
+  // The server tolerates half a second over the limit.
+  return Math.round(durationSeconds ?? 0) > MAX_VIDEO_SECONDS
     ? 'video_too_long'
     : null;
 }

@@ -83,6 +83,7 @@ export const moderation = {
     title: 'Manage track',
     reviewTitle: 'Review track',
     viewAsRider: 'View as a rider',
+    openMap: 'Check on Google Maps',
     duplicateHint: 'Check that this isn’t the same track.',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',

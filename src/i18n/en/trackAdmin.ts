@@ -4,7 +4,7 @@ export const trackAdmin = {
   myTracks: {
     offline: 'Editing and sending notices need a connection.',
     emptyTitle: 'No tracks yet',
-    emptyMessage: 'Add the track you run, and riders nearby will find it.',
+    emptyMessage: 'Add the track you run, so riders can find it.',
     number: '{{value, number}}',
     ratings_zero: 'no ratings',
     ratings_one: '{{count}} rating',
@@ -74,7 +74,7 @@ export const trackAdmin = {
     locationFailed: 'Your location wasn’t found. Try again, or tap the map.',
     pin: 'Track position',
     noPin: 'No pin yet',
-    pinHint: 'Tap the map at the entrance. Directions lead there.',
+    pinHint: 'Tap the entrance. Directions lead there.',
     confirm: 'Use this position',
   },
   nearby: {
@@ -108,6 +108,7 @@ export const trackAdmin = {
     remove: 'Remove',
     undo: 'Undo',
     uploadsOnSave: 'Uploads when you save',
+    fileSize: '{{megabytes}} MB',
     detailsSaved: 'The track’s details are saved.',
     cancelled: 'Upload cancelled',
     cancel: 'Cancel upload',

@@ -6,7 +6,7 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import type {StackScreenProps} from '../../navigation/routes';
-import {ArchiveButton, RestoreButton, ReviewButtons} from './decisionButtons';
+import {ArchiveButton, ReviewButtons} from './decisionButtons';
 import {AdministratorsSection} from './track/AdministratorsSection';
 import {TrackReview} from './track/TrackReview';
 import {TrackSummaryCard} from './track/TrackSummaryCard';
@@ -19,15 +19,6 @@ export function ModerateTrackScreen({
   const track = query.data;
   const isPending = track?.status === 'pending';
 
-  function renderFooter() {
-    if (isPending) {
-      return <ReviewButtons track={track} rejectVariant="raised" />;
-    }
-    return track?.status === 'archived' ? (
-      <RestoreButton track={track} />
-    ) : null;
-  }
-
   return (
     <ScrollScreen
       header={
@@ -36,7 +27,9 @@ export function ModerateTrackScreen({
           leading="back"
         />
       }
-      footer={renderFooter()}>
+      footer={
+        isPending && <ReviewButtons track={track} rejectVariant="raised" />
+      }>
       {track ? (
         <>
           <OfflineBanner detail={t('moderation.offline')} />

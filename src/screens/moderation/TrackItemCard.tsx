@@ -3,22 +3,13 @@ import type {ReactNode} from 'react';
 
 import type {Schemas} from '../../api/types';
 import {Card} from '../../components/Card';
-import {i18n} from '../../i18n';
+import {formatTypeAndLocality} from '../../components/trackProfile/formatTypeAndLocality';
 import {TrackHeading} from '../trackAdmin/TrackHeading';
 
 interface Props {
   track: Schemas['ModerationTrack'];
   showsStatus?: boolean;
   children?: ReactNode;
-}
-
-export function formatTypeAndLocality({
-  type,
-  locality,
-}: Schemas['ModerationTrack']): string {
-  return [i18n.t(`common.trackTypes.${type}`), locality]
-    .filter(Boolean)
-    .join(' · ');
 }
 
 /** A list item about a track. Its heading opens the track's moderation screen. */

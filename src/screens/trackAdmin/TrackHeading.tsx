@@ -1,18 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Schemas} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
 import {TrackPicture} from '../../components/TrackPicture';
 import {radii, spacing} from '../../theme';
-import {TrackStatusPill} from './TrackStatusPill';
+import {type TrackIdentity, TrackTitle} from './TrackTitle';
 
 interface Props {
-  track: Pick<
-    Schemas['TrackDetail'],
-    'id' | 'name' | 'type' | 'photoKey' | 'status'
-  >;
+  track: TrackIdentity;
   subtitle: string;
   showsStatus?: boolean;
   onPress: () => void;
@@ -24,12 +20,7 @@ export function TrackHeading({track, subtitle, showsStatus, onPress}: Props) {
     <Touchable onPress={onPress} style={styles.row}>
       <TrackPicture track={track} style={styles.picture} />
       <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <AppText variant="section" style={styles.name}>
-            {track.name}
-          </AppText>
-          {showsStatus && <TrackStatusPill status={track.status} />}
-        </View>
+        <TrackTitle track={track} variant="section" showsStatus={showsStatus} />
         <AppText variant="caption" color="textMuted">
           {subtitle}
         </AppText>
@@ -48,12 +39,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   texts: {flex: 1, gap: spacing.xs},
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  name: {flexShrink: 1},
 });

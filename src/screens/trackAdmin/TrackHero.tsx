@@ -1,16 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import type {Schemas} from '../../api/types';
 import {AppText} from '../../components/AppText';
 import {TrackPicture} from '../../components/TrackPicture';
 import {spacing} from '../../theme';
-import {TrackStatusPill} from './TrackStatusPill';
+import {type TrackIdentity, TrackTitle} from './TrackTitle';
 
 interface Props {
-  track: Pick<
-    Schemas['TrackDetail'],
-    'id' | 'name' | 'type' | 'photoKey' | 'status'
-  >;
+  track: TrackIdentity;
   subtitle?: string;
 }
 
@@ -19,16 +15,13 @@ export function TrackHero({track, subtitle}: Props) {
   return (
     <>
       <TrackPicture track={track} isFullSize style={styles.picture} />
-      <View style={styles.titleRow}>
-        <View style={styles.texts}>
-          <AppText variant="heading">{track.name}</AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          )}
-        </View>
-        <TrackStatusPill status={track.status} />
+      <View style={styles.texts}>
+        <TrackTitle track={track} variant="heading" showsStatus />
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
       </View>
     </>
   );
@@ -36,12 +29,9 @@ export function TrackHero({track, subtitle}: Props) {
 
 const styles = StyleSheet.create({
   picture: {aspectRatio: 2.8},
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
+  texts: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: {flex: 1},
 });

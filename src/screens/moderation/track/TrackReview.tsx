@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useTrackDetail} from '../../../api/trackDetail';
 import type {Schemas} from '../../../api/types';
 import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {SkeletonCards} from '../../../components/Skeleton';
@@ -10,7 +11,9 @@ import {TrackContact} from '../../../components/trackProfile/TrackContact';
 import {TrackDescription} from '../../../components/trackProfile/TrackDescription';
 import {TrackInfo} from '../../../components/trackProfile/TrackInfo';
 import {TrackVideo} from '../../../components/trackProfile/TrackVideo';
+import {useOpenLink} from '../../../components/useOpenLink';
 import {formatCoordinates} from '../../../domain/coordinateText';
+import {getDirectionsUrls} from '../../../domain/directions';
 import {NearbyTracks} from '../../trackAdmin/position/NearbyTracks';
 import {PinMapPreview} from '../../trackAdmin/position/PinMap';
 
@@ -18,6 +21,7 @@ import {PinMapPreview} from '../../trackAdmin/position/PinMap';
 export function TrackReview({track}: {track: Schemas['ModerationTrack']}) {
   const {t} = useTranslation();
   const query = useTrackDetail(track.id);
+  const openLink = useOpenLink();
   const detail = query.data;
   return (
     <>
@@ -28,7 +32,13 @@ export function TrackReview({track}: {track: Schemas['ModerationTrack']}) {
       />
       <Card isFlush>
         <PinMapPreview type={track.type} position={track} />
-        <ListRow icon="map-marker" title={formatCoordinates(track)} />
+        <ListRow
+          icon="map-marker"
+          title={t('moderation.track.openMap')}
+          subtitle={formatCoordinates(track)}
+          trailing={<Icon name="open-in-new" color="textMuted" />}
+          onPress={() => openLink(getDirectionsUrls(track, 'geo').browserUrl)}
+        />
       </Card>
       {detail ? (
         <Card>

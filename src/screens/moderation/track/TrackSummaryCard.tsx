@@ -5,11 +5,12 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
+import {formatTypeAndLocality} from '../../../components/trackProfile/formatTypeAndLocality';
 import {spacing} from '../../../theme';
 import {RejectionBanner} from '../../trackAdmin/RejectionBanner';
 import {TrackButtons} from '../../trackAdmin/TrackButtons';
 import {TrackHero} from '../../trackAdmin/TrackHero';
-import {formatTypeAndLocality} from '../TrackItemCard';
+import {RestoreButton} from '../decisionButtons';
 
 export function TrackSummaryCard({track}: {track: Schemas['ModerationTrack']}) {
   const {t} = useTranslation();
@@ -22,6 +23,7 @@ export function TrackSummaryCard({track}: {track: Schemas['ModerationTrack']}) {
         <TrackHero track={track} subtitle={formatTypeAndLocality(track)} />
         <View style={styles.body}>
           <RejectionBanner reason={track.rejectionReason} />
+          {track.status === 'archived' && <RestoreButton track={track} />}
           <TrackButtons track={track} />
         </View>
       </View>

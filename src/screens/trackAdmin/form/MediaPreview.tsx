@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {useApi} from '../../../api/ApiContext';
 import {getMediaUrl, getThumbnailUrl} from '../../../api/mediaUrls';
-import type {MediaKind} from '../../../api/uploads';
+import {BYTES_PER_MEGABYTE, type MediaKind} from '../../../api/uploads';
+import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {Pill} from '../../../components/Pill';
 import {useDeviceServices} from '../../../contexts/DeviceServices';
@@ -34,6 +35,13 @@ export function MediaPreview({kind, source}: Props) {
   return (
     <View style={styles.frame}>
       <Icon name={MEDIA_ICONS[kind]} size={sizes.iconLarge} />
+      {typeof source !== 'string' && source.byteCount !== null && (
+        <AppText variant="label" color="primary">
+          {t('trackAdmin.media.fileSize', {
+            megabytes: (source.byteCount / BYTES_PER_MEGABYTE).toFixed(1),
+          })}
+        </AppText>
+      )}
       {uri && <CachedImage uri={uri} style={StyleSheet.absoluteFill} />}
       {typeof source !== 'string' && (
         <Pill

@@ -13,9 +13,15 @@ export interface UploadProgress {
 export function useMediaSave() {
   const api = useApi();
   const [progress, setProgress] = useState<UploadProgress | null>(null);
-  const controller = useRef<AbortController>(null);
+  const controller = useRef(new AbortController());
 
-  useEffect(() => () => controller.current?.abort(), []);
+  // The controller stays aborted, so that no later upload starts.
+  useEffect(() => () => controller.current.abort(), []);
+
+  function cancelUpload(): void {
+    controller.current.abort();
+    controller.current = new AbortController();
+  }
 
   function reportProgress(kind: MediaKind, fraction: number): void {
     const percent = Math.floor(fraction * 100);
@@ -34,7 +40,6 @@ export function useMediaSave() {
       await deleteMedia(api, trackId, kind);
       return null;
     }
-    controller.current = new AbortController();
     return uploadMedia(api, {
       trackId,
       kind,
@@ -44,5 +49,5 @@ export function useMediaSave() {
     }).finally(() => setProgress(null));
   }
 
-  return {saveMedia, progress, cancelUpload: () => controller.current?.abort()};
+  return {saveMedia, progress, cancelUpload};
 }

@@ -11,10 +11,14 @@ function Statistic({value, label}: {value: string; label: string}) {
   const styles = useStyles();
   return (
     <View accessible style={styles.tile}>
-      <AppText variant="heading" align="center" maxFontSizeMultiplier={1.3}>
+      <AppText variant="section" align="center" maxFontSizeMultiplier={1.2}>
         {value}
       </AppText>
-      <AppText variant="caption" color="textMuted" align="center">
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </View>

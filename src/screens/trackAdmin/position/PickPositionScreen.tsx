@@ -5,7 +5,6 @@ import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {useBottomPadding} from '../../../components/ScrollScreen';
@@ -56,17 +55,7 @@ export function PickPositionScreen({
   return (
     <Screen>
       <ScreenHeader title={t('trackAdmin.position.title')} leading="close" />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.search}
-        contentContainerStyle={styles.searchContent}>
-        <PlaceSearch
-          label={t('trackAdmin.position.search')}
-          onSelect={showPosition}
-        />
-      </ScrollView>
-      <Card isFlush style={styles.map}>
+      <View style={styles.map}>
         <PinMap
           ref={mapRef}
           type={params.type}
@@ -75,7 +64,17 @@ export function PickPositionScreen({
           onPress={setPosition}
         />
         <LocateButton onLocated={showPosition} style={styles.locate} />
-      </Card>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.search}
+          contentContainerStyle={styles.searchContent}>
+          <PlaceSearch
+            label={t('trackAdmin.position.search')}
+            onSelect={showPosition}
+          />
+        </ScrollView>
+      </View>
       <View style={[styles.footer, {paddingBottom}]}>
         <View aria-live="polite">
           <AppText variant="secondaryStrong" align="center">
@@ -98,9 +97,9 @@ export function PickPositionScreen({
 }
 
 const styles = StyleSheet.create({
+  map: {flex: 1},
   search: {flexGrow: 0},
-  searchContent: {padding: spacing.lg, paddingTop: spacing.xs},
-  map: {flex: 1, marginHorizontal: spacing.lg},
-  locate: {position: 'absolute', top: spacing.md, right: spacing.md},
+  searchContent: {padding: spacing.lg},
+  locate: {position: 'absolute', bottom: spacing.lg, right: spacing.lg},
   footer: {gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md},
 });
