@@ -1,5 +1,6 @@
 import {
   confirmDialog,
+  fillNewTrack,
   getButton,
   getCard,
   getField,
@@ -23,9 +24,7 @@ test('a track goes from Add track through approval to another rider’s list', a
   await phone.signIn(await backend.createUser());
   await secondPhone.signIn(await backend.createUser({role: 'platform_admin'}));
 
-  await openAddTrack(page);
-  await getField(page, 'Track name').fill('Cerro Negro');
-  await pasteCoordinates(page, '40.66, -3.77');
+  await fillNewTrack(page, 'Cerro Negro');
   await getButton(page, 'Save').click();
   await openTab(page, 'My tracks');
   await expect(getCard(page, 'Cerro Negro')).toContainText('Pending');
@@ -121,9 +120,7 @@ test('a retry after a lost answer creates one track', async ({
 }) => {
   const user = await backend.createUser();
   await phone.signIn(user);
-  await openAddTrack(page);
-  await getField(page, 'Track name').fill('Cerro Negro');
-  await pasteCoordinates(page, '40.66, -3.77');
+  await fillNewTrack(page, 'Cerro Negro');
   await page.route(
     `${backend.apiUrl}/tracks`,
     route => route.fetch().then(() => route.abort()),
@@ -149,7 +146,9 @@ test('a place search and a pin drop move the track', async ({
   await page.getByRole('searchbox', {name: /^Town/}).fill('Toledo');
   await getButton(page, /^Toledo/).click();
   const townPosition = await page.getByText(/^39\.8\d+, /).innerText();
-  await expect(getButton(page, 'Track position')).toBeInViewport();
+  await expect(
+    page.getByRole('img', {name: 'Track position'}),
+  ).toBeInViewport();
   await page
     .getByRole('group', {name: 'Map surface'})
     .click({position: {x: 60, y: 200}});

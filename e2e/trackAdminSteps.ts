@@ -47,6 +47,13 @@ export async function pasteCoordinates(page: Page, text: string) {
   await getButton(page, 'Use this position').click();
 }
 
+/** Opens Add track and fills in its required fields. */
+export async function fillNewTrack(page: Page, name: string) {
+  await openAddTrack(page);
+  await getField(page, 'Track name').fill(name);
+  await pasteCoordinates(page, '40.66, -3.77');
+}
+
 export async function setTime(page: Page, button: Locator, time: string) {
   await button.click();
   const picker = page.getByRole('dialog', {name: /Opens|Closes/});

@@ -2,11 +2,11 @@ import {
   choosePhoto,
   chooseVideo,
   downloadSeedMedia,
+  fillNewTrack,
   getButton,
+  getCard,
   getField,
-  openAddTrack,
   openEditTrack,
-  pasteCoordinates,
   readOwnTrack,
   signInOperator,
 } from './trackAdminSteps';
@@ -21,9 +21,7 @@ test('a failed upload in Add track keeps the form, and Retry completes it', asyn
 }) => {
   const user = await backend.createUser();
   await phone.signIn(user);
-  await openAddTrack(page);
-  await getField(page, 'Track name').fill('Cerro Negro');
-  await pasteCoordinates(page, '40.66, -3.77');
+  await fillNewTrack(page, 'Cerro Negro');
   await choosePhoto(page);
   const restoreUploads = await phone.abortRequests(PHOTO_ROUTE);
 
@@ -55,6 +53,25 @@ test('a cancelled upload stores no photo and offers Retry', async ({
   await expect(page.getByText('Upload cancelled')).toBeVisible();
   await expect(getButton(page, 'Retry')).toBeVisible();
   expect((await readOwnTrack(operator)).photoKey).toBeNull();
+});
+
+test('a form whose failed photo was removed closes without a question', async ({
+  page,
+  phone,
+  backend,
+}) => {
+  await signInOperator(phone, backend);
+  await openEditTrack(page, 'Valle Rojo');
+  await getField(page, 'Track name').fill('Valle Verde');
+  await choosePhoto(page);
+  await phone.abortRequests(PHOTO_ROUTE);
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+
+  await getButton(page, 'Remove photo').click();
+  await getButton(page, 'Close').click();
+
+  await expect(getCard(page, 'Valle Verde')).toBeVisible();
 });
 
 test('a photo over 10 MB is refused when it is chosen', async ({
@@ -115,6 +132,30 @@ test.describe('with the seed’s media', () => {
 
     await expect(page.getByRole('status')).toHaveText(/Track saved/);
     expect((await readOwnTrack(operator)).photoKey).toBeNull();
+  });
+
+  test('Retry after a failed video does not send the photo again', async ({
+    page,
+    phone,
+    backend,
+  }) => {
+    const buffer = await downloadSeedMedia(backend, 'videoKey');
+    const {operator} = await signInOperator(phone, backend);
+    await openEditTrack(page, 'Valle Rojo');
+    await choosePhoto(page);
+    await chooseVideo(page, buffer);
+    await expect(getButton(page, 'Replace video')).toBeVisible();
+    const restoreUploads = await phone.failRequests('POST /tracks/*/video');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('The video wasn’t saved')).toBeVisible();
+    const {photoKey} = await readOwnTrack(operator);
+
+    restoreUploads();
+    await getButton(page, 'Retry').click();
+
+    await expect(page.getByRole('status')).toHaveText(/Track saved/);
+    expect(photoKey).not.toBeNull();
+    expect((await readOwnTrack(operator)).photoKey).toBe(photoKey);
   });
 
   test('a video is uploaded', async ({page, phone, backend}) => {

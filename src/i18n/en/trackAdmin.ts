@@ -96,7 +96,7 @@ export const trackAdmin = {
     nextDay: 'Closes the next day',
     add: 'Add hours',
     addSession: 'Add session',
-    closeDay: 'Closed',
+    closeDay: 'Mark as closed',
     copyToOthers: 'Copy to other days',
     copyTo: 'Copy to',
     everyDay: 'Every day',

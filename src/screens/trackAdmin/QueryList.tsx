@@ -9,17 +9,17 @@ import {
   type ReactNode,
   useCallback,
   useRef,
-  useState,
 } from 'react';
-import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 
 import {useIsOffline} from '../../api/connectivity';
 import {EmptyState} from '../../components/EmptyState';
+import {loadNextPage, NextPageFooter} from '../../components/NextPageFooter';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {useBottomPadding} from '../../components/ScrollScreen';
-import {SkeletonCards} from '../../components/Skeleton';
-import {spacing, useTheme} from '../../theme';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {spacing} from '../../theme';
 import {useTrackCache} from './useTrackCache';
 
 interface Props<Item> {
@@ -43,11 +43,10 @@ export function QueryList<Item>({
   header,
   skeleton,
 }: Props<Item>) {
-  const {colors} = useTheme();
   const isOffline = useIsOffline();
   const paddingBottom = useBottomPadding();
   const {reloadTrackData} = useTrackCache();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(reloadTrackData);
   const listRef = useRef<FlatList<Item>>(null);
   const {refetch} = query;
   const pagedQuery = 'hasNextPage' in query && query.hasNextPage ? query : null;
@@ -58,12 +57,6 @@ export function QueryList<Item>({
       refetch({cancelRefetch: false});
     }, [refetch]),
   );
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await reloadTrackData();
-    setIsRefreshing(false);
-  }
 
   return (
     <FlatList
@@ -92,28 +85,10 @@ export function QueryList<Item>({
           <QueryFallback query={query} skeleton={skeleton} />
         )
       }
-      ListFooterComponent={
-        pagedQuery && (
-          <>
-            <Separator />
-            <QueryFallback
-              isInline
-              query={{...pagedQuery, refetch: pagedQuery.fetchNextPage}}
-              skeleton={<SkeletonCards count={1} />}
-            />
-          </>
-        )
-      }
-      onEndReached={() => pagedQuery?.fetchNextPage({cancelRefetch: false})}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      ListFooterComponent={pagedQuery && <NextPageFooter query={pagedQuery} />}
+      ListFooterComponentStyle={styles.footer}
+      onEndReached={() => pagedQuery && loadNextPage(pagedQuery)}
+      refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, {paddingBottom}]}
@@ -128,5 +103,6 @@ function Separator() {
 const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingHorizontal: spacing.lg},
   header: {paddingTop: spacing.xs},
+  footer: {marginTop: spacing.md},
   item: {marginBottom: spacing.md},
 });
