@@ -44,10 +44,12 @@ const device = {
     Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
 };
 
-AppRegistry.registerComponent(
-  appName,
-  () => () => createElement(App, {api, device}),
-);
+/** ios/Berm/SceneDelegate.swift supplies `launchUrl`. */
+function Root({launchUrl}) {
+  return createElement(App, {api, device, launchUrl});
+}
+
+AppRegistry.registerComponent(appName, () => Root);
 scheduleBackgroundTask(() =>
   pollNotices({baseUrl, fetch: fetchWithoutTimers, tokenStorage, notifier}),
 );

@@ -1,12 +1,24 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
-import {createProfile, createTokens} from '../dev/testing/accountFactories';
+import {
+  createProfile,
+  createSignedInApi,
+  createTokens,
+} from '../dev/testing/accountFactories';
 import {
   createErrorResponse,
   installFakeServer,
 } from '../dev/testing/fakeServer';
 import {renderApp} from '../dev/testing/renderApp';
+import {createTestDevice} from '../dev/testing/testDevice';
+import {App} from './App';
 import {ACCOUNT_KEY_PREFIX, storage} from './storage';
+import {completeLocationPrompt} from './stores/location';
 import {useSessionStore} from './stores/session';
 
 const answerUnauthenticated = () => createErrorResponse(401, 'unauthenticated');
@@ -70,5 +82,24 @@ test('offers Retry when sign-in gets no answer', async () => {
 
   await waitFor(() =>
     expect(server.getRequests('POST /auth/login')).toHaveLength(2),
+  );
+});
+
+test('opens the track of the link that launched the app', async () => {
+  const trackPath = 'tracks/3f2b8c1e-5d4a-4e6f-9a7b-1c2d3e4f5a6b';
+  const server = installFakeServer({'GET /me': () => createProfile()});
+  const api = await createSignedInApi();
+  completeLocationPrompt();
+
+  render(
+    <App
+      api={api}
+      device={createTestDevice()}
+      launchUrl={`berm://${trackPath}`}
+    />,
+  );
+
+  await waitFor(() =>
+    expect(server.getRequests(`GET /${trackPath}`)).not.toEqual([]),
   );
 });

@@ -27,6 +27,8 @@ import {darkTheme, lightTheme} from './theme/theme';
 interface Props {
   api: ApiClient;
   device: DeviceServices;
+  /** The link that launched the app on iOS, where `device.links` misses it. */
+  launchUrl?: string;
 }
 
 function monitorForeground(): () => void {
@@ -36,12 +38,17 @@ function monitorForeground(): () => void {
   return () => subscription.remove();
 }
 
-export function App({api, device}: Props) {
+export function App({api, device, launchUrl}: Props) {
   const isDark = useColorScheme() === 'dark';
 
   useEffect(monitorForeground, []);
   useEffect(() => monitorConnectivity(api, device.network), [api, device]);
   useEffect(() => device.links.onIncomingUrl(receiveDeepLink), [device]);
+  useEffect(() => {
+    if (launchUrl) {
+      receiveDeepLink(launchUrl);
+    }
+  }, [launchUrl]);
   useEffect(
     () => api.onSessionExpired(() => endSession({hasExpired: true})),
     [api],
