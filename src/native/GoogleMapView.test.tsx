@@ -1,14 +1,14 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, renderAsync} from '@testing-library/react-native';
 import {createRef} from 'react';
-import {View} from 'react-native';
-import MapView from 'react-native-maps';
+import {AccessibilityInfo, View} from 'react-native';
+import MapView, {Marker} from 'react-native-maps';
 
 import {GoogleMapView} from './GoogleMapView';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: jest.fn(({children}) => children),
-  Marker: require('react-native').View,
+  Marker: jest.fn(({children}) => children),
   PROVIDER_GOOGLE: 'google',
 }));
 
@@ -23,16 +23,22 @@ const MARKER = {
   content: <View />,
 };
 
-function renderMap(props) {
-  render(<GoogleMapView initialRegion={REGION} markers={[]} {...props} />);
+async function renderMap(props) {
+  await renderAsync(
+    <GoogleMapView initialRegion={REGION} markers={[]} {...props} />,
+  );
   return MapView.mock.lastCall[0];
+}
+
+function getMarkerProps() {
+  return Marker.mock.lastCall[0];
 }
 
 beforeEach(() => jest.useFakeTimers());
 
-test('the initial region is reported when the map is ready', () => {
+test('the initial region is reported when the map is ready', async () => {
   const onRegionChange = jest.fn();
-  const mapProps = renderMap({onRegionChange});
+  const mapProps = await renderMap({onRegionChange});
 
   mapProps.onMapReady();
 
@@ -41,9 +47,9 @@ test('the initial region is reported when the map is ready', () => {
 
 test.each([2, -358])(
   'a longitude span of %i is reported as 2',
-  longitudeDelta => {
+  async longitudeDelta => {
     const onRegionChange = jest.fn();
-    const mapProps = renderMap({onRegionChange});
+    const mapProps = await renderMap({onRegionChange});
 
     mapProps.onRegionChangeComplete({...NATIVE_REGION, longitudeDelta});
 
@@ -51,10 +57,10 @@ test.each([2, -358])(
   },
 );
 
-test('the handle animates the native map', () => {
+test('the handle animates the native map', async () => {
   const ref = createRef();
   const animateToRegion = jest.fn();
-  renderMap({ref}).ref.current = {animateToRegion};
+  (await renderMap({ref})).ref.current = {animateToRegion};
 
   ref.current.animateToRegion(REGION);
 
@@ -64,31 +70,54 @@ test('the handle animates the native map', () => {
 test.each([
   ['press', [[{lat: 40, lng: -3}]]],
   ['marker-press', []],
-])('the action %s reports the map presses %j', (action, expectedCalls) => {
+])(
+  'the action %s reports the map presses %j',
+  async (action, expectedCalls) => {
+    const onPress = jest.fn();
+    const mapProps = await renderMap({onPress});
+
+    mapProps.onPress({nativeEvent: {action, coordinate: COORDINATE}});
+
+    expect(onPress.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+test('a marker reports its press', async () => {
   const onPress = jest.fn();
-  const mapProps = renderMap({onPress});
+  await renderMap({markers: [{...MARKER, onPress}]});
 
-  mapProps.onPress({nativeEvent: {action, coordinate: COORDINATE}});
-
-  expect(onPress.mock.calls).toEqual(expectedCalls);
-});
-
-test('a marker reports its press', () => {
-  const onPress = jest.fn();
-  renderMap({markers: [{...MARKER, onPress}]});
-
-  fireEvent.press(screen.getByLabelText('Valle Rojo'));
+  getMarkerProps().onPress();
 
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('a marker stops taking snapshots once it is drawn', () => {
-  renderMap({markers: [MARKER]});
+test('a marker stops taking snapshots once it is drawn', async () => {
+  await renderMap({markers: [MARKER]});
 
   act(() => jest.runOnlyPendingTimers());
 
-  expect(screen.getByLabelText('Valle Rojo')).toHaveProp(
-    'tracksViewChanges',
-    false,
-  );
+  expect(getMarkerProps().tracksViewChanges).toBe(false);
+});
+
+test.each([
+  [true, 'Valle Rojo'],
+  [false, undefined],
+])(
+  'when the screen reader state is %s, a marker has the title %s',
+  async (isEnabled, expectedTitle) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(isEnabled);
+
+    await renderMap({markers: [MARKER]});
+
+    expect(getMarkerProps().title).toBe(expectedTitle);
+  },
+);
+
+test('a marker gets its title when the screen reader starts', async () => {
+  await renderMap({markers: [MARKER]});
+  const [, listener] = AccessibilityInfo.addEventListener.mock.lastCall;
+
+  act(() => listener(true));
+
+  expect(getMarkerProps().title).toBe('Valle Rojo');
 });

@@ -5,6 +5,7 @@ import type {MapViewProps} from '../contexts/deviceTypes';
 import type {MapRegion} from '../domain/coordinates';
 import {GoogleMapMarker} from './GoogleMapMarker';
 import {DARK_MAP_STYLE, LIGHT_MAP_STYLE} from './mapStyles';
+import {useIsScreenReaderEnabled} from './useIsScreenReaderEnabled';
 
 function toNativeRegion(region: MapRegion): Region {
   return {
@@ -35,6 +36,7 @@ export function GoogleMapView({
   onPress,
   style,
 }: MapViewProps) {
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<MapView>(null);
   useImperativeHandle(ref, () => ({
     animateToRegion: region =>
@@ -65,7 +67,11 @@ export function GoogleMapView({
         }
       }}>
       {markers.map(marker => (
-        <GoogleMapMarker key={marker.key} marker={marker} />
+        <GoogleMapMarker
+          key={marker.key}
+          marker={marker}
+          isScreenReaderEnabled={isScreenReaderEnabled}
+        />
       ))}
     </MapView>
   );
