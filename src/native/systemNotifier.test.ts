@@ -42,6 +42,22 @@ test.each(['granted', 'denied', 'blocked'])(
   },
 );
 
+test.each([
+  ['denied', 'blocked'],
+  ['granted', 'granted'],
+])(
+  'after a blocked request, the status %s is reported as %s',
+  async (status, expectedState) => {
+    requestNotifications.mockResolvedValue({status: 'blocked', settings: {}});
+    checkNotifications.mockResolvedValue({status, settings: {}});
+    await systemNotifier.requestPermission();
+
+    const state = await systemNotifier.checkPermission();
+
+    expect(state).toBe(expectedState);
+  },
+);
+
 test('a notification uses a channel that exists', async () => {
   const {android} = await showNotification();
 

@@ -20,6 +20,8 @@ import {PERMISSION_STATES} from './permissionState';
 const CHANNEL_ID = 'notices';
 
 const pressListeners = createListeners<[SystemNotification]>();
+/** On Android, only a request tells `blocked` from `denied`. */
+let wasRequestBlocked = false;
 
 function readPayload(notification: Notification): SystemNotification {
   return JSON.parse(String(notification.data?.payload));
@@ -70,10 +72,13 @@ async function displayNotification(
 export const systemNotifier: SystemNotifier = {
   async checkPermission() {
     const {status} = await checkNotifications();
-    return PERMISSION_STATES[status];
+    return status === 'denied' && wasRequestBlocked
+      ? 'blocked'
+      : PERMISSION_STATES[status];
   },
   async requestPermission() {
     const {status} = await requestNotifications(['alert', 'sound']);
+    wasRequestBlocked = status === 'blocked';
     return PERMISSION_STATES[status];
   },
   showNotification(notification) {
