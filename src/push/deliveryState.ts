@@ -1,21 +1,26 @@
-import {noop} from 'lodash-es';
+import {attempt, noop} from 'lodash-es';
+import {z} from 'zod';
 
 import {ACCOUNT_KEY_PREFIX, storage} from '../storage';
 
-export interface DeliveryState {
+const deliveryStateSchema = z.object({
   /** The cursor of `GET /notices/updates`; undefined before the first call. */
-  after?: number;
+  after: z.number().optional(),
   /** The notices that have raised an alert, oldest first. */
-  announcedIds: string[];
-}
+  announcedIds: z.array(z.string()),
+});
+
+export type DeliveryState = z.infer<typeof deliveryStateSchema>;
 
 const STORAGE_KEY = `${ACCOUNT_KEY_PREFIX}noticeDelivery`;
 
 let lastUpdate: Promise<void> = Promise.resolve();
 
+/** An absent or unreadable value restarts delivery at the newest notice. */
 export async function loadDeliveryState(): Promise<DeliveryState> {
   const json = await storage.getItem(STORAGE_KEY);
-  return json ? JSON.parse(json) : {announcedIds: []};
+  const {data} = deliveryStateSchema.safeParse(attempt(JSON.parse, json));
+  return data ?? {announcedIds: []};
 }
 
 /**
