@@ -85,6 +85,8 @@ export function openNoticeSocket(
       scheduleReconnect();
     };
     signal.addEventListener('abort', () => {
+      // Android ignores close() while the socket is connecting.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

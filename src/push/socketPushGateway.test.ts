@@ -300,6 +300,18 @@ describe('the connection', () => {
     expect(sockets).toHaveLength(2);
   });
 
+  test('is closed without a token when it opens after its replacement', () => {
+    const [socket] = sockets;
+    focusManager.setFocused(false);
+    focusManager.setFocused(true);
+    socket.close.mockClear();
+
+    socket.onopen();
+
+    expect(socket.close).toHaveBeenCalledTimes(1);
+    expect(socket.send).not.toHaveBeenCalled();
+  });
+
   test('stays closed once the listener is removed', async () => {
     unsubscribe();
 
