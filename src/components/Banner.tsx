@@ -1,4 +1,12 @@
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {useEffect} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import {radii, spacing, type Tone, tones, useTheme} from '../theme';
 import {AppText} from './AppText';
@@ -24,6 +32,14 @@ export function Banner({
 }: Props) {
   const {colors} = useTheme();
   const {foreground, background} = tones[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (tone === 'error' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
