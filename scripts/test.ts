@@ -25,7 +25,7 @@ runPythonModule('services');
 
 concurrently(
   SCRIPT_NAMES.map(name => ({name, command: `npm run --silent ${name}`})),
-  {maxProcesses: 2, prefixColors: ['auto'], timings: true},
+  {maxProcesses: 2, group: true, prefixColors: ['auto'], timings: true},
 ).result.then(
   () => console.log('All checks passed.'),
   (events: CloseEvent[]) => {
