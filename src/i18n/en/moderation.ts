@@ -83,7 +83,7 @@ export const moderation = {
     title: 'Manage track',
     reviewTitle: 'Review track',
     viewAsRider: 'View as a rider',
-    openMap: 'Check on Google Maps',
+    openMap: 'See where directions lead',
     duplicateHint: 'Check that this isn’t the same track.',
     archive: 'Archive',
     archiveTitle: 'Archive {{name}}?',

@@ -1,3 +1,4 @@
+import {ceil} from 'lodash-es';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -38,7 +39,7 @@ export function MediaPreview({kind, source}: Props) {
       {typeof source !== 'string' && source.byteCount !== null && (
         <AppText variant="label" color="primary">
           {t('trackAdmin.media.fileSize', {
-            megabytes: (source.byteCount / BYTES_PER_MEGABYTE).toFixed(1),
+            megabytes: ceil(source.byteCount / BYTES_PER_MEGABYTE, 1),
           })}
         </AppText>
       )}
