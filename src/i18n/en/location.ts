@@ -35,6 +35,7 @@ export const location = {
   },
   banner: {
     from: 'Distances from',
+    straightLine: '(straight\u00a0line)',
     ownLocation: 'your location',
     lastFix: 'No GPS signal · last found {{age}}',
     withoutLocation: {

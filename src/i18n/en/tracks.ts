@@ -51,7 +51,7 @@ export const tracks = {
   },
   empty: {
     noMatchTitle: 'No tracks match',
-    noMatchMessage: 'Try another name, or look further away.',
+    noMatchMessage: 'Try another name, or fewer filters.',
     noTracksTitle: 'No tracks yet',
     noTracksMessage: 'Know a place to ride? Be the first to add it.',
     offlineMessage: 'The tracks will download when you’re back online.',

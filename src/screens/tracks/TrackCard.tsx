@@ -15,7 +15,7 @@ import {useTrackCardContent} from './useTrackCardContent';
 export const THUMBNAIL_SIZE = 88;
 const NARROW_THUMBNAIL_SIZE = 64;
 const NARROW_SCREEN_WIDTH = 360;
-const MAX_HEADING_LENGTH = 36;
+const MAX_SHORT_NAME_LENGTH = 40;
 
 interface Props {
   track: TrackSummary;
@@ -31,7 +31,7 @@ export function TrackCard({track, isNearest = false, hasDistanceNote}: Props) {
   const navigation = useNavigation();
   const content = useTrackCardContent(track, isNearest);
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
-  const hasHeading = isNearest && track.name.length <= MAX_HEADING_LENGTH;
+  const hasLongName = track.name.length > MAX_SHORT_NAME_LENGTH;
 
   function openTrack(): void {
     Keyboard.dismiss();
@@ -66,8 +66,8 @@ export function TrackCard({track, isNearest = false, hasDistanceNote}: Props) {
         ]}>
         <View style={styles.titleRow}>
           <AppText
-            variant={hasHeading ? 'heading' : 'bodyStrong'}
-            style={styles.name}>
+            variant={isNearest && !hasLongName ? 'heading' : 'bodyStrong'}
+            style={[styles.name, hasLongName && !isNearest && styles.longName]}>
             {track.name}
           </AppText>
           {content.distance && (
@@ -87,7 +87,7 @@ export function TrackCard({track, isNearest = false, hasDistanceNote}: Props) {
             <AppText
               variant="caption"
               color="textMuted"
-              style={styles.trailing}>
+              style={styles.distanceNote}>
               {t('tracks.straightLine')}
             </AppText>
           )}
@@ -130,7 +130,8 @@ const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
   titleRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   // The distance moves to its own line when it leaves the name less than this.
   name: {flexGrow: 1, flexBasis: '55%', minWidth: 0},
+  longName: {flexBasis: '100%'},
   subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   subtitle: {flexShrink: 1},
-  trailing: {marginLeft: 'auto'},
+  distanceNote: {flexShrink: 0, alignSelf: 'flex-start', marginLeft: 'auto'},
 }));

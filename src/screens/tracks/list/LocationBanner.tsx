@@ -32,7 +32,7 @@ export function LocationBanner() {
                 : splitPlaceLabel(location.label).name}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {` ·\u00a0${t('tracks.straightLine')}`}
+              {` ${t('location.banner.straightLine')}`}
             </AppText>
           </AppText>
         ) : (

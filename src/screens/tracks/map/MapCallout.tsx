@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 
 import type {CatalogEntry} from '../../../domain/catalog';
-import {spacing} from '../../../theme';
+import {createStyles, spacing} from '../../../theme';
 import {TrackCard} from '../TrackCard';
 
 const ENTRANCE_DURATION_MS = 180;
@@ -11,6 +11,7 @@ const ENTRANCE_DURATION_MS = 180;
 /** The cards of a pressed marker. Tracks that share a site sit side by side. */
 export function MapCallout({entries}: {entries: CatalogEntry[]}) {
   const {t} = useTranslation();
+  const styles = useStyles();
   // With several cards, the edge of the next one shows that the row scrolls.
   const cardWidth =
     useWindowDimensions().width -
@@ -26,7 +27,7 @@ export function MapCallout({entries}: {entries: CatalogEntry[]}) {
         data={entries}
         keyExtractor={({track}) => track.id}
         renderItem={({item}) => (
-          <View style={{width: cardWidth}}>
+          <View style={[styles.card, {width: cardWidth}]}>
             <TrackCard track={item.track} hasDistanceNote />
           </View>
         )}
@@ -39,7 +40,13 @@ export function MapCallout({entries}: {entries: CatalogEntry[]}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors, radii}) => ({
+  // The border separates the card from the dark map.
+  card: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card + 1,
+  },
   content: {
     alignItems: 'flex-end',
     gap: spacing.sm,
@@ -48,4 +55,4 @@ const styles = StyleSheet.create({
     // Keeps the map provider's credit visible.
     paddingBottom: spacing.xxl,
   },
-});
+}));

@@ -11,7 +11,7 @@ import {
   clusterTracks,
   isSingleSite,
 } from '../../../domain/clustering';
-import {radii, sizes, spacing, useTheme} from '../../../theme';
+import {createStyles, spacing, useTheme} from '../../../theme';
 import {EmptyMapBanner} from './EmptyMapBanner';
 import {MapCallout} from './MapCallout';
 import {useMapCamera} from './useMapCamera';
@@ -25,6 +25,7 @@ interface Props {
 export function TrackMap({entries, banners}: Props) {
   const {t} = useTranslation();
   const {isDark} = useTheme();
+  const styles = useStyles();
   const {MapView} = useDeviceServices();
   const {width} = useWindowDimensions();
   const bottomInset = useBottomPadding() - spacing.lg;
@@ -95,7 +96,7 @@ export function TrackMap({entries, banners}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors, radii, sizes}) => ({
   container: {
     flex: 1,
     marginTop: spacing.xs,
@@ -119,7 +120,9 @@ const styles = StyleSheet.create({
     width: sizes.control,
     height: sizes.control,
     marginRight: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
     borderRadius: radii.card,
   },
   lowest: {marginBottom: spacing.lg},
-});
+}));
