@@ -57,6 +57,14 @@ test.each([2, -358])(
   },
 );
 
+test('a region ends at the pole', async () => {
+  const initialRegion = {...REGION, latDelta: 140};
+
+  const mapProps = await renderMap({initialRegion});
+
+  expect(mapProps.initialRegion.latitudeDelta).toBe(100);
+});
+
 test('the handle animates the native map', async () => {
   const ref = createRef();
   const animateToRegion = jest.fn();

@@ -11,7 +11,8 @@ function toNativeRegion(region: MapRegion): Region {
   return {
     latitude: region.lat,
     longitude: region.lng,
-    latitudeDelta: region.latDelta,
+    // iOS does not clamp an edge that lies beyond a pole.
+    latitudeDelta: Math.min(region.latDelta, 180 - 2 * Math.abs(region.lat)),
     longitudeDelta: region.lngDelta,
   };
 }
