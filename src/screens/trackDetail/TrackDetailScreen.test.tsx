@@ -237,3 +237,20 @@ test('tells the rider that a moderator hid their rating', async () => {
     await screen.findByText(/^A moderator hid your rating/),
   ).toBeOnTheScreen();
 });
+
+test('asks for notification permission on Follow', async () => {
+  installTrackServer();
+  const notificationPermission = {
+    checkPermission: async () => 'denied',
+    requestPermission: jest.fn(async () => 'granted'),
+  };
+  await renderScreen(TrackDetailScreen, {
+    params: {trackId: 'rojo'},
+    device: {notificationPermission},
+  });
+  await screen.findByText('Red loam.');
+
+  await userEvent.press(screen.getByRole('switch', {name: 'Follow'}));
+
+  expect(notificationPermission.requestPermission).toHaveBeenCalledTimes(1);
+});

@@ -8,6 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {Pill} from '../../components/Pill';
 import {RowGroup} from '../../components/RowGroup';
 import {ToggleRow} from '../../components/ToggleRow';
+import {useNotificationPermission} from '../../components/useNotificationPermission';
 import {showErrorToast} from '../../stores/feedback';
 import {createStyles} from '../../theme';
 import {OfflineHint} from './OfflineHint';
@@ -16,8 +17,16 @@ export function WeatherAndFollow({trackId}: {trackId: string}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const {followedTrackIds} = useProfile();
+  const {followedTrackIds, notificationsEnabled} = useProfile();
   const setFollowing = useSetFollowing(trackId);
+  const permission = useNotificationPermission();
+
+  function changeFollowing(isOn: boolean): void {
+    setFollowing.mutate(isOn, {onError: showErrorToast});
+    if (isOn && notificationsEnabled && permission.state === 'denied') {
+      permission.requestPermission();
+    }
+  }
 
   return (
     <View style={styles.container}>
@@ -39,9 +48,7 @@ export function WeatherAndFollow({trackId}: {trackId: string}) {
               : followedTrackIds.includes(trackId)
           }
           disabled={isOffline}
-          onChange={isOn =>
-            setFollowing.mutate(isOn, {onError: showErrorToast})
-          }
+          onChange={changeFollowing}
         />
       </RowGroup>
       <OfflineHint message={t('trackDetail.follow.offline')} />
