@@ -10,7 +10,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
 import {useDebouncedText} from '../../components/tracks/useDebouncedText';
 import {spacing} from '../../theme';
-import {QueryList} from '../trackAdmin/QueryList';
+import {QueryList} from '../../components/QueryList';
 import {TrackItemCard} from './TrackItemCard';
 
 type StatusFilter = Schemas['TrackStatus'] | null;

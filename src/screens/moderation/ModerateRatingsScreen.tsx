@@ -5,7 +5,7 @@ import {RatingCard} from '../../components/ratings/RatingCard';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import type {StackScreenProps} from '../../navigation/routes';
-import {QueryList} from '../trackAdmin/QueryList';
+import {QueryList} from '../../components/QueryList';
 import {RatingVisibilityButton} from './decisionButtons';
 
 export function ModerateRatingsScreen({

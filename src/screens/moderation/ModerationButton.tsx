@@ -11,7 +11,7 @@ import {
   showErrorToast,
   showToast,
 } from '../../stores/feedback';
-import {useTrackCache} from '../trackAdmin/useTrackCache';
+import {useTrackCache} from '../../components/trackAdmin/useTrackCache';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
   confirmation?: ConfirmationRequest;

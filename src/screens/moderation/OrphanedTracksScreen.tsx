@@ -8,8 +8,8 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {formatAge} from '../../i18n/formatAge';
 import type {StackScreenProps} from '../../navigation/routes';
 import {useNowMs} from '../../stores/clock';
-import {ButtonRow} from '../trackAdmin/ButtonRow';
-import {QueryList} from '../trackAdmin/QueryList';
+import {ButtonRow} from '../../components/ButtonRow';
+import {QueryList} from '../../components/QueryList';
 import {ModerationButton} from './ModerationButton';
 import {TrackItemCard} from './TrackItemCard';
 

@@ -18,7 +18,7 @@ import {useDiscardGuard} from '../../forms/useDiscardGuard';
 import {useSubmission} from '../../forms/useSubmission';
 import type {StackScreenProps} from '../../navigation/routes';
 import {showToast} from '../../stores/feedback';
-import {useTrackCache} from '../trackAdmin/useTrackCache';
+import {useTrackCache} from '../../components/trackAdmin/useTrackCache';
 
 const SUGGESTIONS = ['duplicate', 'position', 'details'] as const;
 

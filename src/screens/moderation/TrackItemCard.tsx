@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import type {Schemas} from '../../api/types';
 import {Card} from '../../components/Card';
 import {formatTypeAndLocality} from '../../components/trackProfile/formatTypeAndLocality';
-import {TrackHeading} from '../trackAdmin/TrackHeading';
+import {TrackHeading} from '../../components/trackAdmin/TrackHeading';
 
 interface Props {
   track: Schemas['ModerationTrack'];

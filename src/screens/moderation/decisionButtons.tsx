@@ -5,7 +5,7 @@ import {useIsOffline} from '../../api/connectivity';
 import {changeTrackStatus, setRatingVisibility} from '../../api/moderation';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/Button';
-import {ButtonRow} from '../trackAdmin/ButtonRow';
+import {ButtonRow} from '../../components/ButtonRow';
 import {ModerationButton} from './ModerationButton';
 
 interface Props {

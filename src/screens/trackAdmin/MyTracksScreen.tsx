@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Skeleton, SkeletonBlock} from '../../components/Skeleton';
 import {AdministeredTrackCard} from './myTracks/AdministeredTrackCard';
-import {QueryList} from './QueryList';
+import {QueryList} from '../../components/QueryList';
 
 function TrackCardSkeleton() {
   return (

@@ -6,7 +6,7 @@ import {CountBadge} from '../../../components/CountBadge';
 import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
-import {QueryList} from '../../trackAdmin/QueryList';
+import {QueryList} from '../../../components/QueryList';
 import {ReviewButtons} from '../decisionButtons';
 import {PersonRow} from '../PersonRow';
 import {TrackItemCard} from '../TrackItemCard';

@@ -13,7 +13,7 @@ import {SubmitButton} from '../../../components/SubmitButton';
 import {emailRule} from '../../../forms/rules';
 import {useSubmission} from '../../../forms/useSubmission';
 import {showToast} from '../../../stores/feedback';
-import {useTrackCache} from '../../trackAdmin/useTrackCache';
+import {useTrackCache} from '../../../components/trackAdmin/useTrackCache';
 
 const assignmentSchema = z.object({email: emailRule});
 

@@ -14,8 +14,8 @@ import {TrackVideo} from '../../../components/trackProfile/TrackVideo';
 import {useOpenLink} from '../../../components/useOpenLink';
 import {formatCoordinates} from '../../../domain/coordinateText';
 import {getDirectionsUrls} from '../../../domain/directions';
-import {NearbyTracks} from '../../trackAdmin/position/NearbyTracks';
-import {PinMapPreview} from '../../trackAdmin/position/PinMap';
+import {NearbyTracks} from '../../../components/trackAdmin/NearbyTracks';
+import {PinMapPreview} from '../../../components/trackAdmin/PinMap';
 
 /** Everything that riders will see of a track, with its possible duplicates. */
 export function TrackReview({track}: {track: Schemas['ModerationTrack']}) {

@@ -7,9 +7,9 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {formatTypeAndLocality} from '../../../components/trackProfile/formatTypeAndLocality';
 import {spacing} from '../../../theme';
-import {RejectionBanner} from '../../trackAdmin/RejectionBanner';
-import {TrackButtons} from '../../trackAdmin/TrackButtons';
-import {TrackHero} from '../../trackAdmin/TrackHero';
+import {RejectionBanner} from '../../../components/trackAdmin/RejectionBanner';
+import {TrackButtons} from '../../../components/trackAdmin/TrackButtons';
+import {TrackHero} from '../../../components/trackAdmin/TrackHero';
 import {RestoreButton} from '../decisionButtons';
 
 export function TrackSummaryCard({track}: {track: Schemas['ModerationTrack']}) {

@@ -9,7 +9,7 @@ import {Icon} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {useDeviceServices} from '../../../contexts/DeviceServices';
 import {spacing} from '../../../theme';
-import {ButtonRow} from '../ButtonRow';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {MEDIA_ICONS, MediaPreview} from './MediaPreview';
 import {TrackField} from './TrackField';
 import type {MediaChange, TrackFormValues} from './trackFormValues';

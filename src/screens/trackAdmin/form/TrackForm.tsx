@@ -9,7 +9,7 @@ import {Button} from '../../../components/Button';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {spacing} from '../../../theme';
-import {RejectionBanner} from '../RejectionBanner';
+import {RejectionBanner} from '../../../components/trackAdmin/RejectionBanner';
 import {SaveStatus} from './SaveStatus';
 import {TrackFields} from './TrackFields';
 import {UploadProgressCard} from './UploadProgressCard';

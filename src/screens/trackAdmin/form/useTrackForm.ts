@@ -12,8 +12,8 @@ import {useDiscardGuard} from '../../../forms/useDiscardGuard';
 import {useSubmission} from '../../../forms/useSubmission';
 import {getErrorMessage} from '../../../i18n/errorMessages';
 import {showToast} from '../../../stores/feedback';
-import {useConfirmNewTrack} from '../position/useNearbyTracks';
-import {useTrackCache} from '../useTrackCache';
+import {useConfirmNewTrack} from '../../../components/trackAdmin/useNearbyTracks';
+import {useTrackCache} from '../../../components/trackAdmin/useTrackCache';
 import {
   createFormValues,
   type TrackFieldName,

@@ -6,7 +6,7 @@ import {Button} from '../../../components/Button';
 import {Chip, ChipGroup} from '../../../components/Chip';
 import {Section} from '../../../components/Section';
 import {formatWeekday} from '../../../i18n/weekdays';
-import {ButtonRow} from '../ButtonRow';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {DAY_INDEXES} from './weekHours';
 
 interface Props {

@@ -8,10 +8,10 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme';
-import {RejectionBanner} from '../RejectionBanner';
-import {TrackButtons} from '../TrackButtons';
-import {TrackHeading} from '../TrackHeading';
-import {TrackHero} from '../TrackHero';
+import {RejectionBanner} from '../../../components/trackAdmin/RejectionBanner';
+import {TrackButtons} from '../../../components/trackAdmin/TrackButtons';
+import {TrackHeading} from '../../../components/trackAdmin/TrackHeading';
+import {TrackHero} from '../../../components/trackAdmin/TrackHero';
 import {ConfirmDetailsRow} from './ConfirmDetailsRow';
 import {TrackStatistics} from './TrackStatistics';
 

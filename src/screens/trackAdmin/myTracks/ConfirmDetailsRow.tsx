@@ -12,7 +12,7 @@ import {formatAge} from '../../../i18n/formatAge';
 import {useNowMs} from '../../../stores/clock';
 import {showErrorToast, showToast} from '../../../stores/feedback';
 import {useTheme} from '../../../theme';
-import {useTrackCache} from '../useTrackCache';
+import {useTrackCache} from '../../../components/trackAdmin/useTrackCache';
 
 export function ConfirmDetailsRow({track}: {track: Schemas['TrackDetail']}) {
   const {t} = useTranslation();

@@ -17,7 +17,7 @@ import type {StackScreenProps} from '../../../navigation/routes';
 import {useLocationStore} from '../../../stores/location';
 import {spacing} from '../../../theme';
 import {LocateButton} from './LocateButton';
-import {getPinRegion, PinMap} from './PinMap';
+import {getPinRegion, PinMap} from '../../../components/trackAdmin/PinMap';
 
 const SURROUNDINGS_DEGREES = 0.2;
 

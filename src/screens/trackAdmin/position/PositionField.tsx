@@ -9,8 +9,8 @@ import {formatCoordinates} from '../../../domain/coordinateText';
 import type {StackScreenProps} from '../../../navigation/routes';
 import {TrackField} from '../form/TrackField';
 import type {TrackFormValues} from '../form/trackFormValues';
-import {NearbyTracks} from './NearbyTracks';
-import {PinMapPreview} from './PinMap';
+import {NearbyTracks} from '../../../components/trackAdmin/NearbyTracks';
+import {PinMapPreview} from '../../../components/trackAdmin/PinMap';
 
 type FormRoute = StackScreenProps<'AddTrack' | 'EditTrack'>['route'];
 

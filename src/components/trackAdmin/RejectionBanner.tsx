@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {Banner} from '../../components/Banner';
+import {Banner} from '../Banner';
 
 export function RejectionBanner({reason}: {reason?: string | null}) {
   const {t} = useTranslation();

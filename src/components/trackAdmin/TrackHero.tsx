@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {TrackPicture} from '../../components/TrackPicture';
+import {AppText} from '../AppText';
+import {TrackPicture} from '../TrackPicture';
 import {spacing} from '../../theme';
 import {type TrackIdentity, TrackTitle} from './TrackTitle';
 

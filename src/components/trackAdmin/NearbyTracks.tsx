@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Banner} from '../../../components/Banner';
-import {ListRow} from '../../../components/ListRow';
-import {RowGroup} from '../../../components/RowGroup';
-import {TRACK_TYPE_ICONS} from '../../../components/tracks/trackIcons';
-import {useDistanceFormatter} from '../../../components/tracks/useDistanceLabel';
-import type {Coordinates} from '../../../domain/coordinates';
-import {getDistanceKm} from '../../../domain/distance';
+import {Banner} from '../Banner';
+import {ListRow} from '../ListRow';
+import {RowGroup} from '../RowGroup';
+import {TRACK_TYPE_ICONS} from '../tracks/trackIcons';
+import {useDistanceFormatter} from '../tracks/useDistanceLabel';
+import type {Coordinates} from '../../domain/coordinates';
+import {getDistanceKm} from '../../domain/distance';
 import {useNearbyTracks} from './useNearbyTracks';
 
 interface Props {

@@ -2,12 +2,12 @@ import {sortBy, uniqBy} from 'lodash-es';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useProfile} from '../../../api/profile';
-import type {CatalogEntry, TrackSummary} from '../../../domain/catalog';
-import type {Coordinates} from '../../../domain/coordinates';
-import {getDistanceKm} from '../../../domain/distance';
-import {useCatalogStore} from '../../../stores/catalog';
-import {requestConfirmation} from '../../../stores/feedback';
+import {useProfile} from '../../api/profile';
+import type {CatalogEntry, TrackSummary} from '../../domain/catalog';
+import type {Coordinates} from '../../domain/coordinates';
+import {getDistanceKm} from '../../domain/distance';
+import {useCatalogStore} from '../../stores/catalog';
+import {requestConfirmation} from '../../stores/feedback';
 
 const NEARBY_RADIUS_KM = 1;
 

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Schemas} from '../../api/types';
-import {AppText} from '../../components/AppText';
-import {Pill} from '../../components/Pill';
+import {AppText} from '../AppText';
+import {Pill} from '../Pill';
 import {spacing, type Tone} from '../../theme';
 
 const STATUS_TONES: Record<Schemas['TrackStatus'], Tone> = {

@@ -12,15 +12,15 @@ import {
 } from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
-import {useIsOffline} from '../../api/connectivity';
-import {EmptyState} from '../../components/EmptyState';
-import {loadNextPage, NextPageFooter} from '../../components/NextPageFooter';
-import {OfflineBanner} from '../../components/OfflineBanner';
-import {QueryFallback} from '../../components/QueryFallback';
-import {useBottomPadding} from '../../components/ScrollScreen';
-import {useRefreshControl} from '../../components/useRefreshControl';
-import {spacing} from '../../theme';
-import {useTrackCache} from './useTrackCache';
+import {useIsOffline} from '../api/connectivity';
+import {EmptyState} from './EmptyState';
+import {loadNextPage, NextPageFooter} from './NextPageFooter';
+import {OfflineBanner} from './OfflineBanner';
+import {QueryFallback} from './QueryFallback';
+import {useBottomPadding} from './ScrollScreen';
+import {useRefreshControl} from './useRefreshControl';
+import {spacing} from '../theme';
+import {useTrackCache} from './trackAdmin/useTrackCache';
 
 interface Props<Item> {
   query: UseQueryResult<Item[]> | UseInfiniteQueryResult<Item[]>;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useIsOffline} from '../../api/connectivity';
 import type {Schemas} from '../../api/types';
-import {Button} from '../../components/Button';
-import {ButtonRow} from './ButtonRow';
+import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
 
 interface Props {
   track: Pick<Schemas['TrackDetail'], 'id' | 'status'>;

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
-import {Touchable} from '../../components/Touchable';
-import {TrackPicture} from '../../components/TrackPicture';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
+import {TrackPicture} from '../TrackPicture';
 import {radii, spacing} from '../../theme';
 import {type TrackIdentity, TrackTitle} from './TrackTitle';
 

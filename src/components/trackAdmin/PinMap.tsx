@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {Schemas} from '../../../api/types';
-import {TrackPin} from '../../../components/tracks/TrackPin';
-import {useDeviceServices} from '../../../contexts/DeviceServices';
-import type {MapViewProps} from '../../../contexts/deviceTypes';
-import type {Coordinates, MapRegion} from '../../../domain/coordinates';
-import {formatCoordinates} from '../../../domain/coordinateText';
-import {getBoundingRegion} from '../../../domain/mapRegion';
-import {useTheme} from '../../../theme';
+import type {Schemas} from '../../api/types';
+import {TrackPin} from '../tracks/TrackPin';
+import {useDeviceServices} from '../../contexts/DeviceServices';
+import type {MapViewProps} from '../../contexts/deviceTypes';
+import type {Coordinates, MapRegion} from '../../domain/coordinates';
+import {formatCoordinates} from '../../domain/coordinateText';
+import {getBoundingRegion} from '../../domain/mapRegion';
+import {useTheme} from '../../theme';
 
 const PIN_REGION_DEGREES = 0.015;
 

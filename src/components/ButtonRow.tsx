@@ -1,7 +1,7 @@
 import {Children, isValidElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../theme';
+import {spacing} from '../theme';
 
 /** Shares one line between buttons, and wraps them when their labels need it. */
 export function ButtonRow({children}: {children: ReactNode}) {
