@@ -11,6 +11,7 @@ from fastapi.staticfiles import StaticFiles
 
 from berm import health
 from berm.auth import routes as auth_routes
+from berm.cache_control import NoStoreMiddleware
 from berm.config import Settings, load_settings
 from berm.error_handlers import register_error_handlers
 from berm.errors import ErrorResponse
@@ -78,6 +79,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging()
     app = create_api()
     app.state.settings = settings
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,

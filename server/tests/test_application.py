@@ -121,3 +121,9 @@ async def test_length_limit_counts_code_points(client, rider, emoji_count, expec
     response = await client.post("/tracks", json=body, headers=rider.headers)
 
     assert response.status_code == expected_status
+
+
+async def test_personal_response_is_not_cacheable(client, rider):
+    response = await client.get("/me", headers=rider.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -15,7 +15,6 @@ from berm.errors import NotFoundError, RateLimitedError
 
 # The reset page's address holds a token, so no page is cached or named in a Referer header.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",
     "Content-Security-Policy": "default-src 'self'; form-action 'self'; frame-ancestors 'none'",
 }
