@@ -15,6 +15,7 @@ require('@testing-library/react-native').configure({asyncUtilTimeout: 15000});
 beforeEach(async () => {
   require('@tanstack/react-query').onlineManager.setOnline(true);
   require('./src/api/queryClient').queryClient.clear();
+  require('./src/stores/feedback').hideToast();
   await require('./src/storage').storage.clear();
 });
 

@@ -46,7 +46,7 @@ function RiderSilhouette() {
 }
 
 /** A rider over a jump. The picture covers its parent. */
-export const CoverArt = memo(function CoverArt({palette, isMirrored}: Props) {
+function CoverIllustration({palette, isMirrored}: Props) {
   const skyId = useId();
   return (
     <Svg
@@ -103,4 +103,6 @@ export const CoverArt = memo(function CoverArt({palette, isMirrored}: Props) {
       </G>
     </Svg>
   );
-});
+}
+
+export const CoverArt = memo(CoverIllustration);

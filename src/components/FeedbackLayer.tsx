@@ -20,7 +20,7 @@ function FeedbackLayer({children}: {children: ReactNode}) {
         style={styles.layer}>
         {children}
       </View>
-      {isFocused && toast && <ToastMessage {...toast} />}
+      {isFocused && toast && <ToastMessage toast={toast} />}
       {isFocused && confirmation && <ConfirmationDialog {...confirmation} />}
     </View>
   );

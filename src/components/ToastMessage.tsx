@@ -1,20 +1,24 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 
-import type {Toast} from '../stores/feedback';
+import {hideToast, type Toast} from '../stores/feedback';
 import {createStyles} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {useTabBarOffset} from './ScrollScreen';
 
-export function ToastMessage({message, tone}: Toast) {
+const TOAST_DURATION_MS = 4000;
+
+export function ToastMessage({toast}: {toast: Toast}) {
+  const {message, tone} = toast;
   const styles = useStyles();
   const bottom = useTabBarOffset();
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(message),
-    [message],
-  );
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   return (
     <View role="status" style={[styles.toast, styles[tone], {bottom}]}>

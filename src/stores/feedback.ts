@@ -24,25 +24,20 @@ interface FeedbackState {
   confirmation: PendingConfirmation | null;
 }
 
-const TOAST_DURATION_MS = 4000;
-
 export const useFeedbackStore = create<FeedbackState>(() => ({
   toast: null,
   confirmation: null,
 }));
 
-let toastTimer: ReturnType<typeof setTimeout> | undefined;
-
 export function showToast(
   message: string,
   tone: Toast['tone'] = 'success',
 ): void {
-  clearTimeout(toastTimer);
   useFeedbackStore.setState({toast: {message, tone}});
-  toastTimer = setTimeout(
-    () => useFeedbackStore.setState({toast: null}),
-    TOAST_DURATION_MS,
-  );
+}
+
+export function hideToast(): void {
+  useFeedbackStore.setState({toast: null});
 }
 
 export function showErrorToast(error: unknown): void {
