@@ -20,6 +20,10 @@ function createProvider(position, permission = 'granted') {
   };
 }
 
+function flushWrites() {
+  return new Promise(setImmediate);
+}
+
 function storeFix(ageMs) {
   const location = {
     lat: 1,
@@ -137,6 +141,7 @@ test('sign-out removes the location from memory and storage', async () => {
   choosePlace(BARCELONA);
 
   await endSession();
+  await flushWrites();
 
   expect(getState()).toMatchObject({
     location: null,
@@ -147,6 +152,7 @@ test('sign-out removes the location from memory and storage', async () => {
 });
 
 test('finishes restoring when the stored value is unreadable', async () => {
+  await flushWrites();
   await storage.setItem('account/location', '{');
 
   await useLocationStore.persist.rehydrate();

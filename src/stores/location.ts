@@ -6,7 +6,8 @@ import type {LocationProvider, PermissionState} from '../contexts/deviceTypes';
 import type {Coordinates} from '../domain/coordinates';
 import {MS_PER_MINUTE} from '../domain/localTime';
 import type {Place} from '../domain/places';
-import {ACCOUNT_KEY_PREFIX, storage} from '../storage';
+import {ACCOUNT_KEY_PREFIX} from '../storage';
+import {orderedStorage} from './orderedStorage';
 import {onSignOut} from './session';
 
 export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
@@ -38,7 +39,7 @@ const INITIAL_STATE: LocationState = {
 export const useLocationStore = create<LocationState>()(
   persist(() => INITIAL_STATE, {
     name: `${ACCOUNT_KEY_PREFIX}location`,
-    storage: createJSONStorage(() => storage),
+    storage: createJSONStorage(() => orderedStorage),
     partialize: ({location, recentPlaces, hasAnsweredPrompt}) => ({
       location,
       recentPlaces,
@@ -59,6 +60,8 @@ let latestRequestId = 0;
 onSignOut(() => {
   latestRequestId++;
   setState({...INITIAL_STATE, isRestored: true});
+  // Follows the writes that are still queued.
+  useLocationStore.persist.clearStorage();
 });
 
 /** `superseded`: the rider chose a place, or signed out, during the request. */

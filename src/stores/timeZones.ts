@@ -4,7 +4,7 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import type {ApiClient} from '../api/client';
 import {unwrap} from '../api/errors';
 import {MS_PER_DAY, type TimeZoneTable} from '../domain/localTime';
-import {storage} from '../storage';
+import {orderedStorage} from './orderedStorage';
 
 export const TIME_ZONES_MAX_AGE_MS = 30 * MS_PER_DAY;
 
@@ -16,7 +16,7 @@ interface TimeZoneState {
 export const useTimeZoneStore = create<TimeZoneState>()(
   persist(() => ({timeZones: {}, fetchedAt: 0}), {
     name: 'timeZones',
-    storage: createJSONStorage(() => storage),
+    storage: createJSONStorage(() => orderedStorage),
   }),
 );
 
