@@ -1,4 +1,4 @@
-import {isEmpty, mapValues, omitBy, pick} from 'lodash-es';
+import {isEmpty, keyBy, mapValues, omitBy, pick} from 'lodash-es';
 
 const LIMIT_KEYWORDS = [
   'minLength',
@@ -21,6 +21,8 @@ interface Schema extends Limits {
 }
 
 interface Operation {
+  operationId: string;
+  'x-limits'?: Record<string, number>;
   requestBody?: {content: Record<string, {schema: Schema}>};
 }
 
@@ -51,12 +53,17 @@ function getLimits(schema: Schema, components: Components): Limits {
   );
 }
 
+function listOperations(document: OpenApiDocument): Operation[] {
+  return Object.values(document.paths).flatMap(operations =>
+    Object.values(operations),
+  );
+}
+
 /** Returns the names of the components that any request body refers to. */
 function findRequestComponents(document: OpenApiDocument): string[] {
   // Iterating over a Set also visits the members that are added meanwhile.
   const schemas = new Set(
-    Object.values(document.paths)
-      .flatMap(operations => Object.values(operations))
+    listOperations(document)
       .flatMap(operation => Object.values(operation.requestBody?.content ?? {}))
       .map(mediaType => mediaType.schema),
   );
@@ -84,4 +91,10 @@ export function collectFieldLimits(document: OpenApiDocument) {
       ),
   );
   return omitBy(limitsByComponent, isEmpty);
+}
+
+/** Returns the limits of each upload, by operation id. */
+export function collectUploadLimits(document: OpenApiDocument) {
+  const operations = keyBy(listOperations(document), 'operationId');
+  return omitBy(mapValues(operations, 'x-limits'), isEmpty);
 }

@@ -1,6 +1,7 @@
 import type {PickedMedia} from '../contexts/deviceTypes';
 import type {ApiClient} from './client';
 import {ApiError, NetworkError, unwrap} from './errors';
+import {uploadLimits} from './fieldLimits';
 import type {Schemas} from './types';
 
 export type MediaKind = 'photo' | 'video';
@@ -9,12 +10,6 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const INACTIVITY_TIMEOUT_MS = 30_000;
 /** Applies after the last byte, while the server converts the file. */
 export const PROCESSING_TIMEOUT_MS = 120_000;
-
-const MAX_BYTE_COUNTS = {
-  photo: 10 * BYTES_PER_MEGABYTE,
-  video: 200 * BYTES_PER_MEGABYTE,
-};
-const MAX_VIDEO_SECONDS = 5 * 60;
 
 export class UploadCancelledError extends Error {
   constructor() {
@@ -37,11 +32,12 @@ export function findExceededLimit(
   kind: MediaKind,
   {byteCount, durationSeconds}: PickedMedia,
 ) {
-  if ((byteCount ?? 0) > MAX_BYTE_COUNTS[kind]) {
+  if ((byteCount ?? 0) > uploadLimits[`upload_track_${kind}`].maxBytes) {
     return `${kind}_too_large` as const;
   }
   // The server tolerates half a second over the limit.
-  return Math.round(durationSeconds ?? 0) > MAX_VIDEO_SECONDS
+  return Math.round(durationSeconds ?? 0) >
+    uploadLimits.upload_track_video.maxSeconds
     ? 'video_too_long'
     : null;
 }

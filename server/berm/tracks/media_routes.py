@@ -13,6 +13,7 @@ from fastapi import APIRouter, Depends, Request
 from berm.auth.dependencies import CurrentCaller
 from berm.auth.sign_ins import Caller
 from berm.dependencies import AppResources
+from berm.media.limits import MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS
 from berm.media.uploads import FILE_FIELD_NAME, PHOTO, VIDEO, store_upload
 from berm.tracks.access import require_editable_track
 from berm.tracks.media_schemas import PhotoUpload, VideoUpload
@@ -23,11 +24,12 @@ UPLOAD_FORM_SCHEMA = {
     "properties": {FILE_FIELD_NAME: {"type": "string", "format": "binary"}},
     "required": [FILE_FIELD_NAME],
 }
-UPLOAD_OPENAPI = {
-    "requestBody": {
-        "required": True,
-        "content": {"multipart/form-data": {"schema": UPLOAD_FORM_SCHEMA}},
-    }
+UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_FORM_SCHEMA}}}
+# The app reads `x-limits`, to refuse a file before it sends it.
+PHOTO_OPENAPI = {"requestBody": UPLOAD_BODY, "x-limits": {"maxBytes": MAX_PHOTO_BYTES}}
+VIDEO_OPENAPI = {
+    "requestBody": UPLOAD_BODY,
+    "x-limits": {"maxBytes": MAX_VIDEO_BYTES, "maxSeconds": MAX_VIDEO_SECONDS},
 }
 
 # `store_upload` enforces the size limits, so the application's small default is lifted.
@@ -44,7 +46,7 @@ async def get_uploader(track_id: UUID, caller: CurrentCaller, resources: AppReso
 Uploader = Annotated[Caller, Depends(get_uploader)]
 
 
-@router.post("/photo", openapi_extra=UPLOAD_OPENAPI)
+@router.post("/photo", openapi_extra=PHOTO_OPENAPI)
 async def upload_track_photo(
     track_id: UUID, request: Request, caller: Uploader, resources: AppResources
 ) -> PhotoUpload:
@@ -54,7 +56,7 @@ async def upload_track_photo(
     return PhotoUpload(photo_key=key)
 
 
-@router.post("/video", openapi_extra=UPLOAD_OPENAPI)
+@router.post("/video", openapi_extra=VIDEO_OPENAPI)
 async def upload_track_video(
     track_id: UUID, request: Request, caller: Uploader, resources: AppResources
 ) -> VideoUpload:
