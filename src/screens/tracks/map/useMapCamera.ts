@@ -13,6 +13,8 @@ const SEARCH_RESULT_COUNT = 25;
 /** The smallest spans in degrees: about 10 km and 200 m. */
 const MIN_OVERVIEW_DELTA = 0.1;
 const MIN_CLUSTER_DELTA = 0.002;
+/** In degrees. Keeps the centre's latitude valid when the whole world shows. */
+const MAX_REVEAL_OFFSET = 10;
 
 /** Owns the map's region: where it opens, and what moves it. */
 export function useMapCamera(entries: CatalogEntry[]) {
@@ -67,10 +69,11 @@ export function useMapCamera(entries: CatalogEntry[]) {
     });
   }
 
-  /** Moves `position` out of the lower half, which the callout covers. */
+  /** Moves `position` to the upper part of the map, clear of the callout. */
   function revealPosition({lat, lng}: Coordinates): void {
-    if (lat < region.lat) {
-      mapRef.current?.animateToRegion({...region, lat, lng});
+    const centerLat = lat - Math.min(region.latDelta / 4, MAX_REVEAL_OFFSET);
+    if (centerLat < region.lat) {
+      mapRef.current?.animateToRegion({...region, lat: centerLat, lng});
     }
   }
 
