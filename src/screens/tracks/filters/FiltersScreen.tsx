@@ -53,13 +53,9 @@ function FilterForm({onClose}: {onClose: () => void}) {
           onChange={maxDistanceKm => updateDraft({maxDistanceKm})}
         />
       </ScrollView>
-      <View style={[styles.footer, {paddingBottom}]}>
+      <View aria-live="polite" style={[styles.footer, {paddingBottom}]}>
         {unknownHoursCount > 0 && (
-          <AppText
-            aria-live="polite"
-            variant="caption"
-            color="textMuted"
-            align="center">
+          <AppText variant="caption" color="textMuted" align="center">
             {t('tracks.filters.unknownHours', {count: unknownHoursCount})}
           </AppText>
         )}

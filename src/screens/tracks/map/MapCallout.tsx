@@ -1,5 +1,11 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, useWindowDimensions, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  FlatList,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 
 import type {CatalogEntry} from '../../../domain/catalog';
@@ -17,6 +23,13 @@ export function MapCallout({entries}: {entries: CatalogEntry[]}) {
     useWindowDimensions().width -
     2 * spacing.lg -
     (entries.length > 1 ? spacing.xl : 0);
+  const {name} = entries[0].track;
+
+  // Selection replaces the pressed marker, which takes a screen reader's focus.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(name);
+  }, [name]);
+
   return (
     <Animated.View
       role="group"
