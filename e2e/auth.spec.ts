@@ -1,10 +1,9 @@
+import {getField, pressButton} from './steps/controls';
 import {
-  getField,
-  pressButton,
   submitRegistration,
   submitResetRequest,
   submitSignIn,
-} from './authSteps';
+} from './steps/auth';
 import {expect, test} from './support/fixtures';
 
 test.beforeEach(({phone}) => phone.openApp());

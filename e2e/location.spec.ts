@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {chooseCity, expectCardNames, getNearestCard} from './trackListSteps';
+import {chooseCity, expectCardNames, getNearestCard} from './steps/trackList';
 
 const NEAR_BARCELONA = {lat: 41.47872, lng: 2.15899};
 

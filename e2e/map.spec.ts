@@ -5,7 +5,7 @@ import {
   getNearestCard,
   openMap,
   searchForTrack,
-} from './trackListSteps';
+} from './steps/trackList';
 import type {Backend} from './support/Backend';
 import type {Phone} from './support/Phone';
 

@@ -1,16 +1,13 @@
 import type {Page} from '@playwright/test';
 
+import {confirmDialog, getButton, getField, openTab} from './steps/controls';
 import {
-  confirmDialog,
-  getButton,
   getCard,
-  getField,
   openEditTrack,
   openModeratedTrack,
   openQueue,
-  openTab,
   readOwnTrack,
-} from './trackAdminSteps';
+} from './steps/trackAdmin';
 import type {Backend} from './support/Backend';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
@@ -139,7 +136,7 @@ test('approving from the review lowers the tab’s badge', async ({
   await backend.createTrack({status: 'pending', name: 'Mini Dunas'});
   await signInModerator(phone, backend);
 
-  await page.getByRole('tab', {name: 'Moderation, 2 new'}).click();
+  await openTab(page, 'Moderation, 2 new');
   await getButton(page, /^Valle Rojo/).click();
   await expect(page.getByText(description)).toBeVisible();
   await getButton(page, 'Approve').click();

@@ -1,4 +1,4 @@
-import {pressButton} from './authSteps';
+import {pressButton} from './steps/controls';
 import {
   CLOSURE,
   confirmSending,
@@ -8,7 +8,7 @@ import {
   openInbox,
   openSentNotices,
   sendNotice,
-} from './noticeSteps';
+} from './steps/notices';
 import {expect, test} from './support/fixtures';
 
 /** Signs in, and waits until the socket is ready for notices. */

@@ -6,7 +6,7 @@ import {
   getTrackCard,
   openTrackSheet,
   rateTrack,
-} from './support/trackSheet';
+} from './steps/trackSheet';
 
 async function saveStars(page: Page, label: string) {
   await page.getByRole('radio', {name: label}).click();

@@ -1,4 +1,5 @@
-import {getField, pressButton, submitSignIn} from './authSteps';
+import {confirmDialog, getField, openTab, pressButton} from './steps/controls';
+import {submitSignIn} from './steps/auth';
 import {expect, test as base} from './support/fixtures';
 
 const test = base.extend({
@@ -7,7 +8,7 @@ const test = base.extend({
       await backend.createTrack({name: 'Valle Rojo', distanceKm: 10});
       const rider = await backend.createUser();
       await phone.signIn(rider);
-      await page.getByRole('tab', {name: 'Settings'}).click();
+      await openTab(page, 'Settings');
       await provide(rider);
     },
     {auto: true},
@@ -23,10 +24,7 @@ async function submitPasswordChange(page, currentPassword) {
 
 async function signOut(page) {
   await pressButton(page, 'Sign out');
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', {name: 'Sign out'})
-    .click();
+  await confirmDialog(page, 'Sign out');
 }
 
 test('saves the name and phone', async ({page, rider}) => {
@@ -52,7 +50,7 @@ test('asks before discarding an edited form', async ({page}) => {
 
 test('shows distances in miles', async ({page}) => {
   await page.getByRole('radio', {name: 'mi'}).click();
-  await page.getByRole('tab', {name: 'Tracks'}).click();
+  await openTab(page, 'Tracks');
 
   await expect(page.getByText('6.2 mi')).toBeVisible();
 });

@@ -1,18 +1,15 @@
+import {confirmDialog, getButton, getField, openTab} from './steps/controls';
 import {
-  confirmDialog,
   fillNewTrack,
-  getButton,
   getCard,
-  getField,
   openAddTrack,
   openEditTrack,
   openPositionPicker,
-  openTab,
   pasteCoordinates,
   readOwnTrack,
   setTime,
   signInOperator,
-} from './trackAdminSteps';
+} from './steps/trackAdmin';
 import {expect, test} from './support/fixtures';
 
 test('a track goes from Add track through approval to another rider’s list', async ({

@@ -3,7 +3,7 @@ import {
   closeTrackSheet,
   getTrackCard,
   openTrackSheet,
-} from './support/trackSheet';
+} from './steps/trackSheet';
 
 const POSITION = {lat: 40.6216, lng: -3.7309};
 

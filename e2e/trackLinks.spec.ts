@@ -1,11 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {expect, test} from './support/fixtures';
-import {
-  getTrackLink,
-  getTrackSheet,
-  openTrackSheet,
-} from './support/trackSheet';
+import {getTrackLink, getTrackSheet, openTrackSheet} from './steps/trackSheet';
 
 test('shares a page that links back to the track', async ({
   backend,

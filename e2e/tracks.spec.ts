@@ -7,7 +7,7 @@ import {
   getNearestCard,
   openMap,
   searchForTrack,
-} from './trackListSteps';
+} from './steps/trackList';
 
 test('acceptance 3: the track at 3 km is first and marked Nearest', async ({
   backend,

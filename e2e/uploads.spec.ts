@@ -1,15 +1,14 @@
+import {getButton, getField} from './steps/controls';
 import {
   choosePhoto,
   chooseVideo,
   downloadSeedMedia,
   fillNewTrack,
-  getButton,
   getCard,
-  getField,
   openEditTrack,
   readOwnTrack,
   signInOperator,
-} from './trackAdminSteps';
+} from './steps/trackAdmin';
 import {expect, test} from './support/fixtures';
 
 const PHOTO_ROUTE = 'POST /tracks/*/photo';

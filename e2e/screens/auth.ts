@@ -1,4 +1,5 @@
-import {pressButton, submitResetRequest, submitSignIn} from '../authSteps';
+import {pressButton} from '../steps/controls';
+import {submitResetRequest, submitSignIn} from '../steps/auth';
 import {expect, scene} from '../support/scenes';
 
 const WRONG_LOGIN = {email: 'rider@example.com', password: 'not the password'};

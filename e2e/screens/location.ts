@@ -1,6 +1,6 @@
 import type {Phone} from '../support/Phone';
 import {expect, scene} from '../support/scenes';
-import {chooseCity} from '../trackListSteps';
+import {chooseCity} from '../steps/trackList';
 
 async function openCitySearch({page}: Phone) {
   await page.getByRole('button', {name: 'Change location'}).click();

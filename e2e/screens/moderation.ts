@@ -1,12 +1,10 @@
+import {getButton, getField, openTab} from '../steps/controls';
 import {
-  getButton,
   getCard,
-  getField,
   openFindTrack,
   openModeratedTrack,
   openQueue,
-  openTab,
-} from '../trackAdminSteps';
+} from '../steps/trackAdmin';
 import {expect, scene} from '../support/scenes';
 
 scene.beforeEach(async ({phone, backend}) => {

@@ -1,6 +1,6 @@
 import {addDays, lightFormat} from 'date-fns';
 
-import {pressButton} from '../authSteps';
+import {pressButton} from '../steps/controls';
 import {
   CLOSURE,
   confirmSending,
@@ -10,7 +10,7 @@ import {
   openInbox,
   openSentNotices,
   sendNotice,
-} from '../noticeSteps';
+} from '../steps/notices';
 import {expect, scene} from '../support/scenes';
 
 const SENT_NOTICES = 'GET /tracks/*/sent-notices';

@@ -1,9 +1,9 @@
-import {getField, pressButton} from '../authSteps';
+import {getField, openTab, pressButton} from '../steps/controls';
 import {expect, scene} from '../support/scenes';
 
 scene.beforeEach(async ({phone, page, backend}) => {
   await phone.signIn(await backend.getSeedUser('operator'));
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await openTab(page, 'Settings');
 });
 
 scene('settings', async ({page}) => {

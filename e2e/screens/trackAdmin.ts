@@ -1,19 +1,17 @@
 import type {Locator} from '@playwright/test';
 
+import {getButton, getField, openTab} from '../steps/controls';
 import {
   choosePhoto,
   chooseVideo,
   downloadSeedMedia,
-  getButton,
   getCard,
-  getField,
   openAddTrack,
   openEditTrack,
   openPositionPicker,
-  openTab,
   pasteCoordinates,
   setTime,
-} from '../trackAdminSteps';
+} from '../steps/trackAdmin';
 import type {Backend} from '../support/Backend';
 import {expect, scene} from '../support/scenes';
 

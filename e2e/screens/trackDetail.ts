@@ -13,7 +13,7 @@ import {
   getTrackSheet,
   openTrackSheet,
   rateTrack,
-} from '../support/trackSheet';
+} from '../steps/trackSheet';
 
 const LONG_TEXT =
   'Deep sand, a long whoops section and friendly marshals. '.repeat(60);

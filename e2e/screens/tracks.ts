@@ -7,7 +7,7 @@ import {
   openMap,
   searchForTrack,
   selectFilters,
-} from '../trackListSteps';
+} from '../steps/trackList';
 
 const LONG_NAME =
   'Circuito Permanente de Motocross y Enduro de la Mancomunidad Sierra del Rincón 2';

@@ -2,7 +2,7 @@ import {expect, type Locator, type Page} from '@playwright/test';
 import {escapeRegExp} from 'lodash-es';
 
 import type {Schemas} from '../../src/api/types';
-import type {User} from './Backend';
+import type {User} from '../support/Backend';
 
 export function getTrackCard(page: Page, trackName: string): Locator {
   return page.getByRole('button', {

@@ -1,12 +1,6 @@
 import type {Page} from '@playwright/test';
 
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, {exact: true}).filter({visible: true});
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
+import {getField, pressButton} from './controls';
 
 export async function submitSignIn(
   page: Page,

@@ -1,27 +1,12 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 
-import type {Backend, User} from './support/Backend';
-import type {Phone} from './support/Phone';
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', {name, exact: true});
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', {name, exact: true});
-}
+import {getButton, getField, openTab} from './controls';
+import type {Backend, User} from '../support/Backend';
+import type {Phone} from '../support/Phone';
 
 /** A card in My tracks or in a moderation list. */
 export function getCard(page: Page, name: string) {
   return page.getByRole('article', {name, exact: true});
-}
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', {name: new RegExp(`^${name}`)}).click();
-}
-
-export async function confirmDialog(page: Page, name: string) {
-  await getButton(page.getByRole('alertdialog'), name).click();
 }
 
 export async function openAddTrack(page: Page) {

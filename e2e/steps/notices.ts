@@ -2,10 +2,10 @@ import {randomUUID} from 'node:crypto';
 
 import type {Page} from '@playwright/test';
 
-import {unwrap} from '../src/api/errors';
-import type {Schemas} from '../src/api/types';
-import {pressButton} from './authSteps';
-import type {Backend, User} from './support/Backend';
+import {openTab, pressButton} from './controls';
+import {unwrap} from '../../src/api/errors';
+import type {Schemas} from '../../src/api/types';
+import type {Backend, User} from '../support/Backend';
 
 export const CLOSURE = {
   category: 'closure',
@@ -37,16 +37,16 @@ export function sendNotice(
 }
 
 export async function openInbox(page: Page) {
-  await page.getByRole('tab', {name: 'Notices'}).click();
+  await openTab(page, 'Notices');
 }
 
 export async function openCompose(page: Page) {
-  await page.getByRole('tab', {name: 'My tracks'}).click();
+  await openTab(page, 'My tracks');
   await page.getByRole('button', {name: 'Send notice'}).click();
 }
 
 export async function openSentNotices(page: Page) {
-  await page.getByRole('tab', {name: 'My tracks'}).click();
+  await openTab(page, 'My tracks');
   await page.getByRole('button', {name: 'Sent notices'}).click();
 }
 
