@@ -8,6 +8,25 @@ import type {Stack} from './stack';
 
 const SERVER_ERROR = {code: 'internal_error', message: 'Injected by a test.'};
 
+/** A navigation aborts pending IndexedDB writes, which a phone would finish. */
+async function waitForStorageWrites() {
+  if (!window.deviceControls) {
+    return;
+  }
+  const request = indexedDB.open('berm');
+  await new Promise(resolve => (request.onsuccess = resolve));
+  const database = request.result;
+  // Each transaction waits for earlier ones, which can start the next queued write.
+  for (let round = 0; round < 8 && database.objectStoreNames.length; round++) {
+    const transaction = database.transaction(
+      [...database.objectStoreNames],
+      'readwrite',
+    );
+    await new Promise(resolve => (transaction.oncomplete = resolve));
+  }
+  database.close();
+}
+
 /** One installation of the app, in its own browser context. */
 export class Phone {
   readonly page: Page;
@@ -23,6 +42,7 @@ export class Phone {
   /** Starts or restarts the app, optionally from a link. Works offline too. */
   async openApp(link?: string) {
     const query = link ? `?link=${encodeURIComponent(link)}` : '';
+    await this.page.evaluate(waitForStorageWrites);
     await this.page.goto(`${this.stack.previewUrl}/app${query}`);
   }
 
