@@ -18,6 +18,9 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings
 
+# The upload routes set their own `max_body_size`.
+MAX_BODY_BYTES = 64 * 1024
+
 
 def validate_rate_limit(value: str) -> str:
     limits.parse(value)

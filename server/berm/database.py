@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, exc, func, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -16,6 +16,8 @@ from berm.config import DatabaseSettings
 POOL_TIMEOUT_SECONDS = 10
 # Bound the wait for a PostgreSQL host that has stopped answering.
 CONNECTION_OPTIONS = {"connect_timeout": 2, "tcp_user_timeout": 5000, "keepalives_idle": 5}
+# PostgreSQL is unreachable, or the pool had no free connection in POOL_TIMEOUT_SECONDS.
+OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 InsertionTime = Annotated[datetime, mapped_column(server_default=func.now())]

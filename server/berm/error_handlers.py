@@ -1,13 +1,19 @@
 """Conversion of every exception to an ErrorResponse that never echoes the input."""
 
 import logging
+from collections.abc import Mapping
+from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from berm.config import MAX_BODY_BYTES
+from berm.database import OUTAGE_ERRORS
 from berm.errors import (
     ApiError,
     ConflictError,
@@ -32,6 +38,43 @@ ERROR_CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     413: ErrorCode.BODY_TOO_LARGE,
 }
+MESSAGE_BY_STATUS = {413: f"The request body exceeds the limit of {MAX_BODY_BYTES // 1024} KB."}
+
+
+def build_error_response(status: int, detail: str, headers: Mapping[str, str] | None) -> Response:
+    """Build the answer to an error that FastAPI or Starlette detected."""
+    body = ErrorResponse(
+        code=ERROR_CODE_BY_STATUS.get(status, ErrorCode.BAD_REQUEST),
+        message=MESSAGE_BY_STATUS.get(status, detail),
+    )
+    return JSONResponse(body.model_dump(), status, headers)
+
+
+class PlainTextErrorMiddleware:
+    """Replaces the errors that Starlette sends as plain text, without calling a handler.
+
+    Those are a Content-Length over `max_body_size` and an invalid Range header.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_message(message: Message) -> None:
+            nonlocal is_replaced
+            if message["type"] == "http.response.start" and message["status"] >= 400:
+                headers = dict(Headers(scope=message))
+                if headers.pop("content-type", "").startswith("text/plain"):
+                    is_replaced = True
+                    headers.pop("content-length", None)
+                    status = HTTPStatus(message["status"])
+                    await build_error_response(status, status.phrase, headers)(scope, receive, send)
+            if not is_replaced:
+                await send(message)
+
+        await self._app(scope, receive, send_message)
 
 
 async def handle_api_error(request: Request, error: ApiError) -> Response:
@@ -50,9 +93,7 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> Response:
-    code = ERROR_CODE_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
-    body = ErrorResponse(code=code, message=error.detail)
-    return JSONResponse(body.model_dump(), error.status_code, error.headers)
+    return build_error_response(error.status_code, error.detail, error.headers)
 
 
 async def handle_integrity_error(request: Request, error: exc.IntegrityError) -> Response:
@@ -78,6 +119,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(exc.IntegrityError)(handle_integrity_error)
-    app.exception_handler(exc.OperationalError)(handle_database_outage)
-    app.exception_handler(exc.TimeoutError)(handle_database_outage)
+    for error_class in OUTAGE_ERRORS:
+        app.exception_handler(error_class)(handle_database_outage)
     app.exception_handler(Exception)(handle_unexpected_error)
+    app.add_middleware(PlainTextErrorMiddleware)

@@ -12,7 +12,7 @@ from fastapi.staticfiles import StaticFiles
 from berm import health
 from berm.auth import routes as auth_routes
 from berm.cache_control import NoStoreMiddleware
-from berm.config import Settings, load_settings
+from berm.config import MAX_BODY_BYTES, Settings, load_settings
 from berm.error_handlers import register_error_handlers
 from berm.errors import ErrorResponse
 from berm.geocoding import routes as geocoding_routes
@@ -28,9 +28,6 @@ from berm.ratings import routes as rating_routes
 from berm.resources import open_resources
 from berm.tracks import media_routes as track_media_routes
 from berm.tracks import routes as track_routes
-
-# The upload routes set their own `max_body_size`.
-MAX_BODY_BYTES = 64 * 1024
 
 ROUTERS = (
     health.router,

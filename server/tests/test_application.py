@@ -4,7 +4,8 @@ import json
 
 import pytest
 
-from berm.main import MAX_BODY_BYTES, create_app
+from berm.config import MAX_BODY_BYTES
+from berm.main import create_app
 from tests.factories import build_track_body
 from tests.support.environment import find_free_port
 
@@ -60,10 +61,11 @@ async def test_unknown_path_gets_an_error_response(client):
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
 
 
-async def test_oversized_body_is_refused(client):
+async def test_oversized_body_is_refused_with_the_limit(client):
     response = await client.post("/auth/login", json={"email": "x" * MAX_BODY_BYTES})
 
-    assert response.status_code == 413
+    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert "64 KB" in response.json()["message"]
 
 
 async def test_oversized_chunked_body_is_refused_before_its_end(client):
@@ -127,3 +129,10 @@ async def test_personal_response_is_not_cacheable(client, rider):
     response = await client.get("/me", headers=rider.headers)
 
     assert response.headers["Cache-Control"] == "no-store"
+
+
+async def test_unsatisfiable_range_gets_an_error_response(client):
+    response = await client.get("/static/logo.svg", headers={"Range": "bytes=1000000-"})
+
+    assert (response.status_code, response.json()["code"]) == (416, "bad_request")
+    assert response.headers["Content-Range"].startswith("bytes */")

@@ -5,9 +5,9 @@ from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy import exc
 
 from berm.auth.sign_ins import Caller, authenticate_token
+from berm.database import OUTAGE_ERRORS
 from berm.errors import UnauthenticatedError
 from berm.notices.relay import UNAUTHENTICATED_CLOSE_CODE, NoticeRelay, Subscriber
 from berm.notices.schemas import AuthenticateFrame, ReadyFrame
@@ -54,7 +54,7 @@ async def run_subscription(websocket: WebSocket, resources: Resources) -> int:
         return UNAUTHENTICATED_CLOSE_CODE
     except (TimeoutError, ValidationError):
         return status.WS_1008_POLICY_VIOLATION
-    except (exc.OperationalError, exc.TimeoutError):
+    except OUTAGE_ERRORS:
         return status.WS_1013_TRY_AGAIN_LATER
 
     relay: NoticeRelay = websocket.app.state.notice_relay

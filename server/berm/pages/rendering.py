@@ -8,9 +8,9 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 from fastapi.templating import Jinja2Templates
 from jinja2 import Environment, PackageLoader
-from sqlalchemy.exc import OperationalError
 
 from berm.auth.password_resets import InvalidResetTokenError
+from berm.database import OUTAGE_ERRORS
 from berm.errors import NotFoundError, RateLimitedError
 
 # The reset page's address holds a token, so no page is cached or named in a Referer header.
@@ -75,7 +75,7 @@ class PageRoute(APIRoute):
                 return render_message(request, EXPIRED_RESET_LINK)
             except RateLimitedError:
                 return render_message(request, TOO_MANY_ATTEMPTS)
-            except OperationalError:
+            except OUTAGE_ERRORS:
                 return render_message(request, UNAVAILABLE)
 
         return handle_page_request

@@ -1,7 +1,9 @@
 import re
 
 import pytest
+from httpx2 import ASGITransport, AsyncClient
 
+from berm.main import create_app
 from berm.tracks.models import TrackType
 from tests.factories import PASSWORD
 from tests.support.requests import request_reset_token, sign_in
@@ -136,3 +138,16 @@ async def test_deletion_page_refuses_a_wrong_password(client, rider):
 
     assert "That email and password don’t match." in response.text
     assert (await client.get("/me", headers=rider.headers)).status_code == 200
+
+
+@pytest.mark.parametrize("environment_overrides", [{"DATABASE_POOL_SIZE": "1"}])
+async def test_exhausted_connection_pool_gives_a_page(environment, track, monkeypatch):
+    monkeypatch.setattr("berm.database.POOL_TIMEOUT_SECONDS", 0.01)
+    app = create_app()
+    client = AsyncClient(transport=ASGITransport(app), base_url="http://berm.test")
+
+    async with app.router.lifespan_context(app), app.state.resources.database.engine.connect():
+        response = await client.get(f"/t/{track.id}")
+
+    assert response.status_code == 503
+    assert "Berm is unavailable" in response.text
