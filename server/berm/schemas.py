@@ -1,5 +1,6 @@
 """Base classes and field types that the packages' schemas share."""
 
+import unicodedata
 from typing import Annotated, Generic, TypeVar
 
 from pydantic import (
@@ -31,6 +32,17 @@ def collapse_whitespace(value: object) -> object:
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
+def normalize_phone_number(value: object) -> object:
+    """Remove the direction marks and typographic dashes that a copied number brings along."""
+    if not isinstance(value, str):
+        return value
+    replacement_by_category = {"Cf": "", "Pd": "-"}
+    return "".join(
+        replacement_by_category.get(unicodedata.category(character), character)
+        for character in value
+    )
+
+
 # Metadata for `Annotated`; each goes after the field's length constraints.
 BlankAsNone = BeforeValidator(convert_blank_to_none)
 SingleLine = BeforeValidator(collapse_whitespace)
@@ -39,7 +51,10 @@ SingleLine = BeforeValidator(collapse_whitespace)
 ParameterText = Annotated[str, AfterValidator(reject_nul)]
 Email = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
 PhoneNumber = Annotated[
-    str, Field(max_length=30, pattern=r"^\+?[ ()./-]*([0-9][ ()./-]*){3,}$"), SingleLine
+    str,
+    Field(max_length=30, pattern=r"^\(?\+?[ ()./-]*([0-9][ ()./-]*){3,}$"),
+    SingleLine,
+    BeforeValidator(normalize_phone_number),
 ]
 
 

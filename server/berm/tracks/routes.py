@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Response
 from berm.auth.dependencies import CurrentCaller, SignedSignInId, get_caller
 from berm.cursors import CursorParameter
 from berm.dependencies import AppResources, ReadSession, WriteSession
-from berm.tracks import catalog, service, time_zones
+from berm.tracks import access, catalog, service, time_zones
 from berm.tracks.schemas import CatalogPage, TimeZoneOffsets, TrackCreate, TrackDetail, TrackUpdate
 
 router = APIRouter(tags=["tracks"])
@@ -31,7 +31,8 @@ async def get_track(
 async def create_track(
     body: TrackCreate, caller: CurrentCaller, resources: AppResources, session: WriteSession
 ) -> TrackDetail:
-    if not caller.is_platform_admin:
+    is_retry = await access.is_track_admin(session, caller.user_id, body.id)
+    if not caller.is_platform_admin and not is_retry:
         await resources.rate_limiter.enforce_limit(
             resources.settings.new_track_rate_limit, "new track", caller.user_id
         )

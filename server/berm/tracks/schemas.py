@@ -1,6 +1,7 @@
 import re
 from collections import Counter
 from datetime import date, datetime
+from itertools import pairwise
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -11,6 +12,10 @@ from berm.tracks.models import Service, TrackSource, TrackStatus, TrackType
 
 WEEKDAYS = range(1, 8)
 MAX_INTERVALS_PER_DAY = 3
+MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
+MIN_NAME_LENGTH = 3
+MAX_NAME_LENGTH = 80
 MAX_WEBSITE_LENGTH = 300
 # A colon before a digit introduces a port, not the rest of a URL.
 URL_SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+.-]*:(?!\d)", re.IGNORECASE)
@@ -26,7 +31,9 @@ def normalize_website(value: str) -> str:
     return str(url)
 
 
-TrackName = Annotated[str, Field(min_length=3, max_length=80), SingleLine]
+TrackName = Annotated[
+    str, Field(min_length=MIN_NAME_LENGTH, max_length=MAX_NAME_LENGTH), SingleLine
+]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Website = Annotated[str, Field(max_length=MAX_WEBSITE_LENGTH), AfterValidator(normalize_website)]
@@ -48,6 +55,24 @@ class OpeningHoursInput(RequestModel):
         elif self.opens is None or self.closes is None:
             raise ValueError("opens and closes are required unless closed is true")
         return self
+
+
+def parse_minutes(time_of_day: str) -> int:
+    hour, minute = time_of_day.split(":")
+    return int(hour) * 60 + int(minute)
+
+
+def has_overlap(hours: list[OpeningHoursInput]) -> bool:
+    """Return whether an interval ends after the next one starts. Monday follows Sunday."""
+    intervals = []
+    for row in hours:
+        if row.opens and row.closes:
+            opens, closes = parse_minutes(row.opens), parse_minutes(row.closes)
+            duration = (closes - opens) % MINUTES_PER_DAY or MINUTES_PER_DAY
+            for week_start in (0, MINUTES_PER_WEEK):
+                start = week_start + row.weekday * MINUTES_PER_DAY + opens
+                intervals.append((start, start + duration))
+    return any(end > next_start for (_, end), (next_start, _) in pairwise(sorted(intervals)))
 
 
 class TrackFields(RequestModel):
@@ -78,6 +103,8 @@ class TrackFields(RequestModel):
             raise ValueError(f"a weekday has at most {MAX_INTERVALS_PER_DAY} intervals")
         if any(row.closed and row_counts[row.weekday] > 1 for row in hours):
             raise ValueError("a closed weekday has no other rows")
+        if has_overlap(hours):
+            raise ValueError("intervals must not overlap")
         missing_weekdays = [weekday for weekday in WEEKDAYS if weekday not in row_counts]
         return hours + [OpeningHoursInput(weekday=day, closed=True) for day in missing_weekdays]
 

@@ -15,11 +15,16 @@ async def update_track(client, account, track, **fields):
     return await client.put(f"/tracks/{track.id}", json=body, headers=account.headers)
 
 
-async def test_new_track_is_pending_and_administered_by_its_creator(client, rider):
+async def test_new_track_is_pending(client, rider):
     track = (await create_track(client, rider, status="published")).json()
 
-    profile = (await client.get("/me", headers=rider.headers)).json()
     assert track["status"] == "pending"
+
+
+async def test_creator_administers_the_new_track(client, rider):
+    track = (await create_track(client, rider)).json()
+
+    profile = (await client.get("/me", headers=rider.headers)).json()
     assert profile["administeredTrackIds"] == [track["id"]]
 
 
@@ -52,6 +57,15 @@ async def test_new_tracks_are_rate_limited(client, rider):
     responses = [await create_track(client, rider) for _ in range(3)]
 
     assert [response.status_code for response in responses] == [201, 201, 429]
+
+
+@pytest.mark.parametrize("environment_overrides", [{"NEW_TRACK_RATE_LIMIT": "1/day"}])
+async def test_retried_creation_is_exempt_from_the_rate_limit(client, rider):
+    track_id = (await create_track(client, rider)).json()["id"]
+
+    response = await create_track(client, rider, id=track_id)
+
+    assert response.status_code == 201
 
 
 async def test_update_stores_every_field(client, track, track_admin):
