@@ -6,6 +6,7 @@ from berm.auth import password_resets, service, sign_ins
 from berm.auth.dependencies import ClientAddress
 from berm.auth.schemas import ForgotPasswordRequest, RefreshRequest, ResetPasswordRequest
 from berm.dependencies import AppResources, WriteSession
+from berm.errors import RateLimitedError
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -23,7 +24,12 @@ async def request_password_reset(
     session: WriteSession,
     background_tasks: BackgroundTasks,
 ) -> None:
-    await service.enforce_auth_limit(resources, "reset request", body.email, address)
+    await service.enforce_address_limit(resources, "reset request", address)
+    try:
+        await service.enforce_subject_limit(resources, "reset request", body.email)
+    except RateLimitedError:
+        # The answer is the same for every email, and the links already sent still work.
+        return
     reset_id = await password_resets.create_reset_request(session, body.email)
     background_tasks.add_task(resources.enqueue_job, password_resets.SEND_RESET_MAIL_JOB, reset_id)
 

@@ -20,20 +20,29 @@ from berm.errors import (
     InvalidInputError,
     UnauthenticatedError,
 )
+from berm.mail.service import delete_queued_mails
 from berm.resources import Resources
 
 # Riders at a track often share one network address.
 ADDRESS_LIMIT_MULTIPLIER = 10
 
 
-async def enforce_auth_limit(
-    resources: Resources, action: str, subject: str, client_address: str
-) -> None:
+async def enforce_address_limit(resources: Resources, action: str, client_address: str) -> None:
     limit = resources.settings.auth_rate_limit
     await resources.rate_limiter.enforce_limit(
         limit, f"{action} by address", client_address, multiplier=ADDRESS_LIMIT_MULTIPLIER
     )
-    await resources.rate_limiter.enforce_limit(limit, action, subject)
+
+
+async def enforce_subject_limit(resources: Resources, action: str, subject: object) -> None:
+    await resources.rate_limiter.enforce_limit(resources.settings.auth_rate_limit, action, subject)
+
+
+async def enforce_auth_limit(
+    resources: Resources, action: str, subject: str, client_address: str
+) -> None:
+    await enforce_address_limit(resources, action, client_address)
+    await enforce_subject_limit(resources, action, subject)
 
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
@@ -93,9 +102,7 @@ async def sign_in_user(
 
 async def confirm_password(resources: Resources, caller: Caller, password: str, field: str) -> None:
     """Raise an error on `field` unless `password` is the caller's."""
-    await resources.rate_limiter.enforce_limit(
-        resources.settings.auth_rate_limit, "password confirmation", caller.user_id
-    )
+    await enforce_subject_limit(resources, "password confirmation", caller.user_id)
     async with resources.database.read() as session:
         password_hash = await session.scalar(
             select(User.password_hash).where(User.id == caller.user_id)
@@ -131,7 +138,9 @@ async def change_password(
 
 async def delete_user(session: AsyncSession, user_id: UUID) -> None:
     email = await session.scalar(delete(User).where(User.id == user_id).returning(User.email))
-    await session.execute(delete(PasswordReset).where(PasswordReset.email == email))
+    if email:
+        await session.execute(delete(PasswordReset).where(PasswordReset.email == email))
+        await delete_queued_mails(session, email)
 
 
 async def grant_platform_admin(session: AsyncSession, email: str) -> bool:

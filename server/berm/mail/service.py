@@ -1,5 +1,6 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.mail.models import QueuedMail
@@ -15,3 +16,7 @@ def queue_mail(session: AsyncSession, *, recipient: str, subject: str, body: str
     mail = QueuedMail(id=uuid4(), recipient=recipient, subject=subject, body=body)
     session.add(mail)
     return mail.id
+
+
+async def delete_queued_mails(session: AsyncSession, recipient: str) -> None:
+    await session.execute(delete(QueuedMail).where(QueuedMail.recipient == recipient))

@@ -7,6 +7,7 @@ from urllib.parse import unquote
 
 import aiosmtplib
 from arq import Retry
+from pydantic import HttpUrl
 
 from berm.config import Settings
 from berm.jobs import JobContext, get_job_resources
@@ -17,10 +18,16 @@ SMTP_TIMEOUT_SECONDS = 15
 FIRST_PERMANENT_FAILURE_CODE = 500
 
 
+def encode_domain(address: str) -> str:
+    """Write the domain of `address` in Punycode, because many SMTP servers lack SMTPUTF8."""
+    local_part, _, domain = address.rpartition("@")
+    return f"{local_part}@{HttpUrl(f'https://{domain}').host}"
+
+
 def build_message(settings: Settings, recipient: str, subject: str, body: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = settings.mail_from or f"Berm <no-reply@{settings.public_url.host}>"
-    message["To"] = recipient
+    message["To"] = encode_domain(recipient)
     message["Subject"] = " ".join(subject.split())
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=settings.public_url.host)
@@ -28,10 +35,8 @@ def build_message(settings: Settings, recipient: str, subject: str, body: str) -
     return message
 
 
-def is_recipient_rejected(error: aiosmtplib.SMTPException) -> bool:
-    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
-        refusal.code >= FIRST_PERMANENT_FAILURE_CODE for refusal in error.recipients
-    )
+def create_retry(context: JobContext) -> Retry:
+    return Retry(defer=2 * context["job_try"])
 
 
 async def send_mail(context: JobContext, *, recipient: str, subject: str, body: str) -> None:
@@ -49,7 +54,12 @@ async def send_mail(context: JobContext, *, recipient: str, subject: str, body: 
             start_tls=url.scheme == "smtp+starttls",
             timeout=SMTP_TIMEOUT_SECONDS,
         )
+    except aiosmtplib.SMTPRecipientsRefused as error:
+        # Only the code is logged, because the error holds the recipient's address.
+        code = error.recipients[0].code
+        logger.warning("SMTP refused the recipient of job %s with %d", context["job_id"], code)
+        if code < FIRST_PERMANENT_FAILURE_CODE:
+            raise create_retry(context) from None
     except aiosmtplib.SMTPException as error:
         logger.warning("SMTP delivery failed in job %s: %r", context["job_id"], error)
-        if not is_recipient_rejected(error):
-            raise Retry(defer=2 * context["job_try"]) from None
+        raise create_retry(context) from None

@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import PASSWORD
 from tests.support.environment import find_free_port
+from tests.support.jobs import run_queued_jobs
 from tests.support.requests import sign_in
 
 
@@ -29,6 +30,16 @@ async def test_one_address_gets_ten_times_the_limit(client):
     responses = [await request_reset(client, f"rider{index}@example.com") for index in range(21)]
 
     assert [response.status_code for response in responses] == [202] * 20 + [429]
+
+
+async def test_reset_request_over_the_email_limit_is_accepted_without_a_mail(
+    client, resources, mailbox, rider
+):
+    responses = [await request_reset(client, rider.email) for _ in range(3)]
+
+    await run_queued_jobs(resources)
+    assert [response.status_code for response in responses] == [202] * 3
+    assert len(mailbox) == 2
 
 
 async def test_password_confirmation_is_limited(client, rider):

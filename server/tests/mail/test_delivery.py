@@ -6,15 +6,17 @@ from berm.mail.models import QueuedMail
 from berm.mail.service import queue_mail
 from tests.support.jobs import run_queued_jobs
 
+RECIPIENT = "marta@example.com"
+
 
 @pytest.fixture
 def context(resources):
     return {"resources": resources, "job_id": "test", "job_try": 1}
 
 
-async def store_mail(database, subject="Hello"):
+async def store_mail(database, subject="Hello", recipient=RECIPIENT):
     async with database.begin() as session:
-        return queue_mail(session, recipient="marta@example.com", subject=subject, body="Głażewo")
+        return queue_mail(session, recipient=recipient, subject=subject, body="Głażewo")
 
 
 async def is_queued(database, mail_id):
@@ -69,3 +71,22 @@ async def test_mail_to_a_missing_mailbox_is_dropped(context, database, smtp_list
     await send_queued_mail(context, mail_id)
 
     assert not await is_queued(database, mail_id)
+
+
+@pytest.mark.usefixtures("mailbox")
+async def test_refusal_is_logged_without_the_recipient(context, database, smtp_listener, caplog):
+    smtp_listener.recipient_reply = f"550 <{RECIPIENT}>: No such user"
+    mail_id = await store_mail(database)
+
+    await send_queued_mail(context, mail_id)
+
+    assert "550" in caplog.text
+    assert RECIPIENT not in caplog.text
+
+
+async def test_international_domain_is_sent_in_punycode(context, database, mailbox):
+    mail_id = await store_mail(database, recipient="jan@müller.example")
+
+    await send_queued_mail(context, mail_id)
+
+    assert mailbox[0]["To"] == "jan@xn--mller-kva.example"

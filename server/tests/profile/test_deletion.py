@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import select
 
+from berm.mail.models import QueuedMail
+from berm.mail.service import queue_mail
 from berm.media.storage import get_media_path
 from berm.tracks.models import Track, TrackAdmin
 from tests.factories import PASSWORD
@@ -98,3 +101,16 @@ async def test_media_of_a_deleted_track_is_deleted(client, factory, settings, ri
     await delete_account(client, rider)
 
     assert not photo_path.exists()
+
+
+async def test_deletion_removes_the_undelivered_mail_of_the_account(
+    client, database, rider, track_admin
+):
+    async with database.begin() as session:
+        for account in (rider, track_admin):
+            queue_mail(session, recipient=account.email, subject="Your claim", body="Hello Alex")
+
+    await delete_account(client, rider)
+
+    async with database.read() as session:
+        assert (await session.scalars(select(QueuedMail.recipient))).all() == [track_admin.email]
