@@ -107,7 +107,7 @@ class NoticeFrame(ResponseModel):
     notice: Notice
     track: TrackSummary | None = Field(description="Null if the track is no longer published")
     should_alert: bool = Field(
-        description="The notice is new and from another user, and notifications are on"
+        description="The notice is new, its track is published, and notifications are on"
     )
 
 

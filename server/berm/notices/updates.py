@@ -39,12 +39,16 @@ SELECT_READER_CHANGES = (
 
 
 def build_frame(change: AnyRow, *, may_alert: bool) -> NoticeFrame:
-    """Build the frame of a row of SELECT_CHANGES. A withdrawn or ended notice never alerts."""
+    """Build the frame of a row of SELECT_CHANGES.
+
+    A notice that was withdrawn or ended, or whose track was archived, never alerts.
+    """
     summary_json = change.summary_json
+    is_unchanged = change.change_sequence == change.sequence
     return NoticeFrame(
         notice=Notice.model_validate(change),
         track=TrackSummary.model_validate_json(summary_json) if summary_json else None,
-        should_alert=may_alert and change.change_sequence == change.sequence,
+        should_alert=may_alert and is_unchanged and summary_json is not None,
     )
 
 

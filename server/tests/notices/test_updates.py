@@ -83,3 +83,14 @@ async def test_catch_up_pages_through_the_last_seven_days(client, rider, track, 
     frames = first_page["frames"] + last_page["frames"]
     assert [frame["notice"]["id"] for frame in reversed(frames)] == expected_ids
     assert (first_page["hasMore"], last_page["hasMore"]) == (True, False)
+
+
+async def test_notice_of_an_archived_track_does_not_alert(
+    client, rider, track_admin, platform_admin, track
+):
+    await send_notice(client, track_admin, track)
+    await client.post(f"/moderation/tracks/{track.id}/archival", headers=platform_admin.headers)
+
+    [frame] = (await get_updates(client, rider, after=0))["frames"]
+
+    assert frame["shouldAlert"] is False
