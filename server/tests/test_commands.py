@@ -1,5 +1,5 @@
 from tests.support.commands import run_command
-from tests.support.databases import create_database
+from tests.support.databases import create_empty_database
 from tests.support.environment import find_free_port
 
 
@@ -37,7 +37,7 @@ async def test_command_reports_an_unreachable_database():
 
 
 async def test_command_on_an_empty_database_asks_for_the_migration():
-    with create_database() as url:
+    with create_empty_database() as url:
         result = await run_command("load-gazetteer", DATABASE_URL=url)
 
     assert result.exit_code == 1

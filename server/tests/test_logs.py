@@ -1,12 +1,11 @@
 import logging
 
 import pytest
-from httpx2 import AsyncClient
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from tests.factories import PASSWORD, build_track_body
-from tests.support.processes import run_api_process
+from tests.support.processes import open_deployment
 from tests.support.requests import request_reset_token, sign_in
 
 MEDIA_KEY = f"{'a' * 32}.jpg"
@@ -15,20 +14,21 @@ MEDIA_KEY = f"{'a' * 32}.jpg"
 async def test_api_log_holds_no_password_token_position_or_place_query(
     resources, mailbox, rider, tmp_path
 ):
-    log_path = tmp_path / "api.log"
+    async with open_deployment({}, tmp_path) as deployment:
+        api = await deployment.start_api()
+        client = api.client
 
-    with run_api_process(log_path) as base_url:
-        async with AsyncClient(base_url=base_url, timeout=60, trust_env=False) as client:
-            tokens = (await sign_in(client, rider.email, PASSWORD)).json()
-            await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
-            await client.post("/auth/register", json={"password": PASSWORD})
-            await client.post("/tracks", json=build_track_body(lat=41.3874), headers=rider.headers)
-            await client.get("/geocode", params={"q": "Barcelona"})
-            await client.get(f"/media/{MEDIA_KEY}/thumbnail")
-            reset_token = await request_reset_token(client, resources, mailbox, rider.email)
-            await client.get("/reset-password", params={"token": reset_token})
+        tokens = (await sign_in(client, rider.email, PASSWORD)).json()
+        await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+        await client.post("/auth/register", json={"password": PASSWORD})
+        await client.post("/tracks", json=build_track_body(lat=41.3874), headers=rider.headers)
+        await client.get("/geocode", params={"q": "Barcelona"})
+        await client.get(f"/media/{MEDIA_KEY}/thumbnail")
+        reset_token = await request_reset_token(client, resources, mailbox, rider.email)
+        await client.get("/reset-password", params={"token": reset_token})
+        await api.process.terminate()
 
-    log = log_path.read_text()
+    log = api.process.log_path.read_text()
     secrets = [PASSWORD, rider.tokens.access_token, tokens["refreshToken"], reset_token]
     location_hints = ["41.3874", "Barcelona", "/geocode", MEDIA_KEY]
     assert '"GET /reset-password HTTP/1.1" 200' in log

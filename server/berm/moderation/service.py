@@ -7,7 +7,7 @@ from sqlalchemy import delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from berm.auth.models import User
+from berm.auth.service import find_user_by_email
 from berm.errors import ConflictError, ErrorCode, FieldErrorCode, InvalidInputError
 from berm.moderation.mails import queue_rejection_mails
 from berm.moderation.models import ProblemReport, TrackClaim, TrackReportReason
@@ -82,12 +82,12 @@ async def add_administrator(session: AsyncSession, track: Track, user_id: UUID) 
 
 async def assign_administrator(session: AsyncSession, track_id: UUID, email: str) -> None:
     track = await lock_track(session, track_id)
-    user_id = await session.scalar(select(User.id).where(User.email == email))
-    if user_id is None:
+    user = await find_user_by_email(session, email)
+    if user is None:
         raise InvalidInputError(
             "email does not belong to an account.", fields={"email": FieldErrorCode.UNKNOWN_USER}
         )
-    await add_administrator(session, track, user_id)
+    await add_administrator(session, track, user.id)
 
 
 async def remove_administrator(session: AsyncSession, track_id: UUID, user_id: UUID) -> None:

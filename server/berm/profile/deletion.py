@@ -3,13 +3,14 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select, update
+from sqlalchemy import delete, exists, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth.service import delete_user
 from berm.media.storage import delete_media
 from berm.ratings.service import delete_user_ratings
 from berm.resources import Resources
+from berm.tracks.access import select_administered_ids
 from berm.tracks.catalog import lock_catalog
 from berm.tracks.models import Track, TrackAdmin, TrackStatus
 
@@ -18,7 +19,7 @@ NEVER_PUBLISHED_STATUSES = (TrackStatus.PENDING, TrackStatus.REJECTED)
 
 async def release_tracks(session: AsyncSession, user_id: UUID) -> list[str]:
     """Delete or flag the tracks that only this user administers. Return the unused media keys."""
-    administered_ids = select(TrackAdmin.track_id).where(TrackAdmin.user_id == user_id)
+    administered_ids = select_administered_ids(user_id)
     has_other_admin = exists().where(TrackAdmin.track_id == Track.id, TrackAdmin.user_id != user_id)
     is_left_without_admin = Track.id.in_(administered_ids) & ~has_other_admin
     deleted_rows = await session.execute(

@@ -9,13 +9,14 @@ from berm.errors import UnauthenticatedError
 from berm.notices.queries import get_last_notice_read_counts
 from berm.profile.schemas import AdministeredTrack, Profile, ProfileUpdate
 from berm.ratings.service import count_hidden_authors
-from berm.tracks.models import Follow, Track, TrackAdmin, TrackStatus
+from berm.tracks.access import select_administered_ids
+from berm.tracks.models import Follow, Track, TrackStatus
 from berm.tracks.queries import load_details, load_summaries
 
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
     followed_ids = select(Follow.track_id).where(Follow.user_id == user_id)
-    administered_ids = select(TrackAdmin.track_id).where(TrackAdmin.user_id == user_id)
+    administered_ids = select_administered_ids(user_id)
     statement = select(
         User.__table__,
         func.array(followed_ids.scalar_subquery()).label("followed_track_ids"),
@@ -48,7 +49,7 @@ async def update_profile(session: AsyncSession, user_id: UUID, changes: ProfileU
 async def list_administered_tracks(
     session: AsyncSession, settings: Settings, user_id: UUID
 ) -> list[AdministeredTrack]:
-    administered_ids = select(TrackAdmin.track_id).where(TrackAdmin.user_id == user_id)
+    administered_ids = select_administered_ids(user_id)
     tracks = await load_details(session, settings, Track.id.in_(administered_ids))
     rows = await session.execute(
         select(Follow.track_id, func.count())

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Boolean, ColumnElement, bindparam, exists, or_, select
+from sqlalchemy import Boolean, Select, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.auth.sign_ins import Caller
@@ -16,19 +16,17 @@ class TrackNotFoundError(NotFoundError):
         super().__init__(f"Track {track_id} was not found.")
 
 
-def build_administered_condition(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
-    return (
-        exists()
-        .where(TrackAdmin.track_id == Track.id, TrackAdmin.user_id == user_id)
-        .correlate(Track)
-    )
+def select_administered_ids(user_id: UUID) -> Select[UUID]:
+    return select(TrackAdmin.track_id).where(TrackAdmin.user_id == user_id)
 
 
 # Conditions on Track. Execute them with `build_caller_parameters(caller)`.
-IS_EDITABLE = or_(
-    bindparam("is_platform_admin", type_=Boolean),
-    build_administered_condition(bindparam("caller_id")),
+IS_ADMINISTERED = (
+    exists()
+    .where(TrackAdmin.track_id == Track.id, TrackAdmin.user_id == bindparam("caller_id"))
+    .correlate(Track)
 )
+IS_EDITABLE = or_(bindparam("is_platform_admin", type_=Boolean), IS_ADMINISTERED)
 IS_VISIBLE = or_(Track.status == TrackStatus.PUBLISHED, IS_EDITABLE)
 
 SELECT_ACCESS = select(IS_EDITABLE).where(Track.id == bindparam("track_id"), IS_VISIBLE)

@@ -3,12 +3,13 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, exists, func, literal_column, or_, select
+from sqlalchemy import ColumnElement, Select, exists, func, literal_column, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql import SQLColumnExpression
 
 from berm.config import Settings
+from berm.pagination import AnyRow, AnySelect
 from berm.tracks.models import Track, TrackAdmin, TrackClosure, TrackHours, TrackService
 from berm.tracks.schemas import TrackDetail, TrackSummary
 
@@ -64,7 +65,7 @@ CLOSURES = select_json_array(
 ).where(TrackClosure.track_id == Track.id, IS_CLOSURE_UNEXPIRED)
 
 # Add `where` and `order_by` clauses on Track to this statement.
-SELECT_TRACKS: Select[*tuple[Any, ...]] = select(
+SELECT_TRACKS: AnySelect = select(
     *Track.__table__.columns,
     HOURS.label("hours"),
     SERVICES.label("services"),
@@ -73,7 +74,7 @@ SELECT_TRACKS: Select[*tuple[Any, ...]] = select(
 )
 
 
-def build_detail(settings: Settings, row: Row[*tuple[Any, ...]]) -> TrackDetail:
+def build_detail(settings: Settings, row: AnyRow) -> TrackDetail:
     share_url = settings.build_public_url(f"/t/{row.id}")
     return TrackDetail.model_validate({**row._asdict(), "share_url": share_url})
 

@@ -12,7 +12,7 @@ from schemathesis.specs.openapi.checks import (
 
 from berm.openapi import build_document
 from tests.support.environment import build_environment, create_redis_key_prefix
-from tests.support.processes import run_api_process
+from tests.support.processes import open_deployment
 
 CHECKS = [
     not_a_server_error,
@@ -28,15 +28,13 @@ schema = schemathesis.openapi.from_dict(
 
 
 @pytest.fixture(scope="module")
-def base_url(session_database_url, tmp_path_factory):
+async def base_url(session_database_url, tmp_path_factory):
     directory = tmp_path_factory.mktemp("api")
-    with create_redis_key_prefix() as prefix, pytest.MonkeyPatch.context() as monkeypatch:
+    with create_redis_key_prefix() as prefix:
         variables = build_environment(session_database_url, prefix, "smtp://127.0.0.1", directory)
         variables |= {f"{name}_RATE_LIMIT": "10000/minute" for name in RATE_LIMIT_NAMES}
-        for name, value in variables.items():
-            monkeypatch.setenv(name, value)
-        with run_api_process(directory / "api.log") as url:
-            yield url
+        async with open_deployment(variables, directory) as deployment:
+            yield (await deployment.start_api()).url
 
 
 @schema.parametrize()

@@ -3,12 +3,10 @@
 The `client` and `factory` fixtures bypass the proxies, so they work during an outage.
 """
 
-from contextlib import AsyncExitStack
-
 import pytest
 
-from tests.faults.processes import Deployment
 from tests.faults.proxy import run_proxy
+from tests.support.processes import open_deployment
 
 
 @pytest.fixture
@@ -31,12 +29,8 @@ async def deployment(postgres_proxy, redis_proxy, tmp_path):
         # A heartbeat would deliver a notice even if the worker or Redis never recovered.
         "NOTICE_HEARTBEAT_SECONDS": "3600",
     }
-    async with AsyncExitStack() as exit_stack:
-        deployment = Deployment(variables, tmp_path, exit_stack)
+    async with open_deployment(variables, tmp_path) as deployment:
         yield deployment
-    # pytest shows this output when the test has failed.
-    for process in deployment.processes:
-        print(f"--- {process.log_path.name}\n{process.log_path.read_text()}")
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 """What riders do during a fault, and what they wait for afterwards."""
 
-from tests.faults.processes import wait_until
 from tests.support.notices import get_sent_notices
+from tests.support.processes import wait_until
 from tests.support.requests import extract_reset_token
 
 

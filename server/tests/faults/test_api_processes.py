@@ -3,7 +3,6 @@ from contextlib import AsyncExitStack
 
 import pytest
 
-from tests.faults.processes import ServerProcess
 from tests.support.notices import (
     get_updates,
     open_authenticated_socket,
@@ -11,6 +10,7 @@ from tests.support.notices import (
     send_notice,
     wait_for_close_code,
 )
+from tests.support.processes import ServerProcess
 
 SOCKETS_PER_PROCESS = 10
 
