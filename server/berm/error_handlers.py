@@ -122,4 +122,3 @@ def register_error_handlers(app: FastAPI) -> None:
     for error_class in OUTAGE_ERRORS:
         app.exception_handler(error_class)(handle_database_outage)
     app.exception_handler(Exception)(handle_unexpected_error)
-    app.add_middleware(PlainTextErrorMiddleware)

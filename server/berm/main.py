@@ -8,12 +8,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from berm import health
 from berm.auth import routes as auth_routes
 from berm.cache_control import NoStoreMiddleware
 from berm.config import MAX_BODY_BYTES, Settings, load_settings
-from berm.error_handlers import register_error_handlers
+from berm.error_handlers import PlainTextErrorMiddleware, register_error_handlers
 from berm.errors import ErrorResponse
 from berm.geocoding import routes as geocoding_routes
 from berm.logs import configure_logging
@@ -60,10 +61,12 @@ def create_api() -> FastAPI:
         version=version("berm"),
         lifespan=run_lifespan,
         openapi_url=None,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
+    # FastAPI's `max_body_size` would put the limit outside the middleware that formats its error.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(PlainTextErrorMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -63,7 +63,7 @@ async def store_upload(request: Request, kind: MediaKind, media_directory: Path)
 def _limit_body(request: Request, kind: MediaKind) -> Request:
     """Return `request` with a body that raises `kind.size_error` when it exceeds the limit.
 
-    FastAPI's `max_body_size` answers in plain text, which names neither a code nor the limit.
+    FastAPI's `max_body_size` cannot raise an error with the code and the limit of `kind`.
     """
     remaining_bytes = kind.max_bytes + MULTIPART_OVERHEAD_BYTES
     if int(request.headers.get("content-length", 0)) > remaining_bytes:
