@@ -72,7 +72,9 @@ def _copy_streams(container: InputContainer, output: OutputContainer) -> None:
     output_video.codec_context.codec_tag = _VIDEO_CODEC_TAGS[codec_name]
     output_streams: dict[int, Stream] = {video.index: output_video}
     for audio in container.streams.audio:
-        if audio.codec_context is not None:
+        # Some cameras write A-law or ADPCM, which the muxer refuses and phones cannot play.
+        decoder = audio.codec_context
+        if decoder and decoder.codec.canonical_name in output.supported_codecs:
             output_streams[audio.index] = output.add_stream_from_template(audio, opaque=True)
             break
 

@@ -36,7 +36,13 @@ def build_exif(orientation=1):
 
 
 def encode_video(
-    seconds=2, container_format="mp4", codec="libx264", rotation=0, image=None, movflags="0"
+    seconds=2,
+    container_format="mp4",
+    codec="libx264",
+    rotation=0,
+    image=None,
+    movflags="0",
+    audio_codec="aac",
 ):
     """Return one frame per second with silent audio, a location tag and a trailing `moov` box."""
     output = BytesIO()
@@ -45,7 +51,7 @@ def encode_video(
         container.metadata["location"] = VIDEO_LOCATION
         video = container.add_stream(codec, rate=1, width=image.width, height=image.height)
         video.set_display_rotation(rotation)
-        audio = container.add_stream("aac", rate=8000, layout="mono")
+        audio = container.add_stream(audio_codec, rate=8000, layout="mono")
         silence = av.AudioFrame("fltp", "mono", samples=1024)
         silence.sample_rate = 8000
         silence.planes[0].update(bytes(silence.planes[0].buffer_size))

@@ -38,6 +38,15 @@ async def test_frames_audio_and_rotation_are_kept(client, store_file):
     assert [frame.rotation for frame in container.decode(video=0)] == [-90, -90, -90]
 
 
+async def test_audio_that_mp4_cannot_hold_is_dropped(client, store_file):
+    quicktime = encode_video(container_format="mov", audio_codec="pcm_alaw")
+    key = await store_file("video", quicktime.replace(b"qt  ", b"mp42"))
+
+    container = av.open(BytesIO(await download_file(client, key)))
+
+    assert [stream.type for stream in container.streams] == ["video"]
+
+
 async def test_poster_is_upright(client, store_file):
     key = await store_file("video", encode_video(rotation=-90))
 
