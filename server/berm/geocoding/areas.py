@@ -11,10 +11,19 @@ from berm.geocoding.normalization import normalize_name
 MIN_PREFIX_LENGTH = 3
 
 # Common names that GeoNames' country table lacks: it has one English name for each country.
+# The regions that people write instead of Australia and Canada stand for the whole country.
 _COUNTRY_ALIASES = {
     "AT": ["Österreich"],
+    "AU": [
+        *("NSW", "New South Wales", "QLD", "Queensland", "VIC", "Victoria"),
+        *("SA", "South Australia", "WA", "Western Australia", "Tasmania"),
+    ],
     "BE": ["België", "Belgique"],
     "BR": ["Brasil"],
+    "CA": [
+        *("AB", "Alberta", "BC", "British Columbia", "MB", "Manitoba", "NB", "New Brunswick"),
+        *("NS", "Nova Scotia", "ON", "Ontario", "QC", "Québec", "Saskatchewan"),
+    ],
     "CH": ["Schweiz", "Suisse", "Svizzera"],
     "CZ": ["Czech Republic", "Česko"],
     "DE": ["Deutschland"],

@@ -1,12 +1,18 @@
 """Parses the text of a place search."""
 
+import re
 from dataclasses import dataclass
 
 from berm.geocoding.areas import find_area_codes
 from berm.geocoding.normalization import normalize_name
 
-MAX_INTERPRETATION_COUNT = 6
+MAX_INTERPRETATION_COUNT = 8
 MAX_AREA_WORD_COUNT = 3
+# A shorter rest, such as "San" or "Bad", would match many unrelated places.
+MIN_SHORTENED_NAME_LENGTH = 4
+
+# A comma, or a word with a digit: a house number or a postcode.
+_SEPARATOR_PATTERN = re.compile(r",|\b\w*\d\w*\b")
 
 
 @dataclass(frozen=True)
@@ -19,17 +25,22 @@ class PlaceQuery:
 def parse_place_queries(text: str) -> list[PlaceQuery]:
     """Return the interpretations of `text`, most literal first.
 
-    Handles "Springfield, IL", "Cordoba Argentina" and addresses such as
+    Handles "Springfield, IL", "Cordoba Argentina", "Munich Bavaria" and addresses such as
     "Calle Mayor 5, 28013 Madrid", of which the gazetteer knows only the town.
     """
-    segments = [segment for segment in text.split(",") if normalize_name(segment)]
-    queries: list[PlaceQuery] = []
+    segments = [segment for segment in _SEPARATOR_PATTERN.split(text) if normalize_name(segment)]
+    # A few names have a number: "25 de Mayo".
+    literal_name, *qualifiers = text.split(",")
+    queries = [PlaceQuery(normalize_name(literal_name), _intersect_areas(qualifiers))]
     for index, segment in enumerate(segments):
-        words = [word for word in segment.split() if not word.isdigit()]
-        name_prefix = normalize_name("".join(words))
+        name_prefix = normalize_name(segment)
         queries.append(PlaceQuery(name_prefix, _intersect_areas(segments[index + 1 :])))
         queries.append(PlaceQuery(name_prefix))
-        queries += _split_trailing_area(words)
+        # Before a town, a segment is a street: "Via Roma, Torino" is not in Romania.
+        if all(map(find_area_codes, segments[index + 1 :])):
+            queries += _split_trailing_area(segment.split())
+    if segments:
+        queries += _drop_trailing_region(segments[-1].split())
     distinct_queries = dict.fromkeys(query for query in queries if query.name_prefix)
     return list(distinct_queries)[:MAX_INTERPRETATION_COUNT]
 
@@ -46,3 +57,9 @@ def _split_trailing_area(words: list[str]) -> list[PlaceQuery]:
         for split_index in range(max(1, len(words) - MAX_AREA_WORD_COUNT), len(words))
         if (area_codes := find_area_codes("".join(words[split_index:])))
     ]
+
+
+def _drop_trailing_region(words: list[str]) -> list[PlaceQuery]:
+    """Read the last word as a region that the gazetteer does not know."""
+    name_prefix = normalize_name("".join(words[:-1]))
+    return [PlaceQuery(name_prefix)] if len(name_prefix) >= MIN_SHORTENED_NAME_LENGTH else []

@@ -10,6 +10,8 @@ EXPECTED_FIRST_LABELS = {
     "Cordoba, Argentina": "Córdoba, Argentina",
     "Springfield, IL": "Springfield, Illinois, United States",
     "Perth, WA": "Perth, Australia",
+    "London, ON": "London, Canada",
+    "Sydney NSW": "Sydney, Australia",
     "Bruges": "Brugge, Belgium",
 }
 

@@ -28,6 +28,9 @@ async def test_anonymous_search_returns_label_and_position(client):
         ("Saint Louis", "St. Louis, Missouri, United States"),
         ("Calle Mayor 5, 08001 Barcelona, Spain", "Barcelona, Spain"),
         ("Munich, Bavaria", "Munich, Germany"),
+        ("Munich Bavaria", "Munich, Germany"),
+        ("Calle Mayor 5 Barcelona", "Barcelona, Spain"),
+        ("Hauptstraße 5a 80331 München", "Munich, Germany"),
         ("Munich, France", "Munich, Germany"),
     ],
 )
@@ -46,6 +49,7 @@ async def test_place_is_found_by_any_spelling(client, query, expected_label):
         ("cordoba spain", "Córdoba, Spain"),
         ("Springfield, IL", "Springfield, Illinois, United States"),
         ("Springfield, Illinois, USA", "Springfield, Illinois, United States"),
+        ("Springfield, Illinois 62701", "Springfield, Illinois, United States"),
         ("york united kingdom", "York, United Kingdom"),
     ],
 )
@@ -69,6 +73,24 @@ async def test_most_likely_place_comes_first(client, query, expected_labels):
     labels = await search_labels(client, query)
 
     assert labels == expected_labels
+
+
+async def test_street_name_is_not_read_as_a_country(client, load_entries):
+    await load_entries(
+        [GazetteerEntry("Viașu", "RO", 44.6, 23.3), GazetteerEntry("Torino", "IT", 45.1, 7.7)]
+    )
+
+    labels = await search_labels(client, "Via Roma 3, Torino")
+
+    assert labels == ["Torino, Italy"]
+
+
+async def test_name_with_a_number_is_found(client, load_entries):
+    await load_entries([GazetteerEntry("25 de Mayo", "AR", -35.4, -60.2, 23_000)])
+
+    labels = await search_labels(client, "25 de Mayo")
+
+    assert labels == ["25 de Mayo, Argentina"]
 
 
 async def test_airport_code_is_not_a_name(client):
