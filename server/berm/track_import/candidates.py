@@ -11,10 +11,8 @@ from berm.track_import.openstreetmap import is_element_id
 from berm.track_import.records import RecordMessage, SourceRecord
 from berm.track_import.report import ImportReport
 from berm.tracks.models import TrackSource, TrackType
-from berm.tracks.schemas import Website
+from berm.tracks.schemas import MAX_NAME_LENGTH, MIN_NAME_LENGTH, Website
 
-MIN_NAME_LENGTH = 3
-MAX_NAME_LENGTH = 80
 MAX_SOURCE_ID_LENGTH = 200
 
 _CONTACT_ADAPTERS: dict[str, TypeAdapter[str]] = {

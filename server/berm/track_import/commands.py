@@ -11,6 +11,8 @@ from berm.track_import.records import SourceFile, UnreadableFileError
 from berm.track_import.report import ImportReport
 from berm.track_import.service import apply_import, prepare_import
 
+SAMPLE_NAME_COUNT = 3
+
 app = typer.Typer()
 
 
@@ -54,6 +56,8 @@ def read_file(file: Path, encoding: str | None) -> SourceFile:
     except UnreadableFileError as error:
         raise SystemExit(f"Cannot import {file}: {error}") from None
     typer.echo(f"Encoding: {encoding}")
+    if names := [record.name for record in source_file.records if not record.name.isascii()]:
+        typer.echo(f"Names as decoded: {'; '.join(names[:SAMPLE_NAME_COUNT])}")
     typer.echo(f"Read {source_file.record_count} records from {source_file.format_name}.")
     if source_file.unrelated_count:
         typer.echo(f"Ignored {source_file.unrelated_count} elements that are not tracks.")

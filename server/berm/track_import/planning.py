@@ -4,12 +4,15 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
-from berm.geocoding.distance import SpatialIndex
+from berm.geocoding.distance import SpatialIndex, compute_distance_km
 from berm.track_import.candidates import Candidate
 from berm.track_import.merging import MERGE_RADIUS_KM, find_same_venue, has_same_name, is_nearby
 from berm.track_import.records import RecordMessage
 from berm.track_import.report import ImportReport
 from berm.tracks.models import TrackSource, TrackStatus, TrackType
+
+# Files round the same position to different numbers of decimals.
+MIN_MOVE_KM = 0.001
 
 
 class StoredTrack(NamedTuple):
@@ -76,8 +79,6 @@ def _compute_changes(
     values: dict[str, object] = {
         "name": candidate.name,
         "type": candidate.type,
-        "lat": candidate.lat,
-        "lng": candidate.lng,
         **candidate.contacts,
     }
     changes = {
@@ -86,7 +87,7 @@ def _compute_changes(
         if value not in (None, getattr(track, name))
         and (can_overwrite or getattr(track, name) is None)
     }
-    if changes.keys() & {"lat", "lng"}:
+    if can_overwrite and compute_distance_km(candidate, track) >= MIN_MOVE_KM:
         changes |= {"lat": candidate.lat, "lng": candidate.lng}
     if changes and candidate.source:
         changes["source"] = candidate.source

@@ -10,13 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.database import Database
 from berm.geocoding.service import find_localities, find_locality, find_time_zone
-from berm.track_import.candidates import MAX_NAME_LENGTH, Candidate, parse_candidates
+from berm.track_import.candidates import Candidate, parse_candidates
 from berm.track_import.merging import merge_candidates
 from berm.track_import.planning import ImportPlan, StoredTrack, plan_import
 from berm.track_import.records import SourceFile
 from berm.track_import.report import ImportReport
 from berm.tracks.catalog import lock_catalog, write_catalog_entries
 from berm.tracks.models import Track, TrackAdmin, TrackStatus, TrackType
+from berm.tracks.schemas import MAX_NAME_LENGTH
 
 # Each batch holds the catalog lock, which ratings and notices wait for.
 BATCH_SIZE = 250

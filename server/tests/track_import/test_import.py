@@ -78,6 +78,22 @@ async def test_source_id_updates_a_renamed_and_moved_track(import_file, select_t
     ]
 
 
+async def test_position_with_more_decimals_is_unchanged(import_file):
+    await import_file(HEADER + ROW)
+
+    result = await import_file(f"{HEADER}way/1,Valle Rojo,41.5600004,2.2499996,\n")
+
+    assert "0 updated, 1 unchanged" in result.output
+
+
+async def test_output_shows_names_for_checking_the_encoding(import_file):
+    content = f"{HEADER}{ROW}way/2,Circuit Tàrrega,41.65,1.14,\n".encode("cp1252")
+
+    result = await import_file(content, "--dry-run", "--encoding", "cp1250")
+
+    assert "Names as decoded: Circuit Tŕrrega\n" in result.output
+
+
 async def test_empty_cell_keeps_the_stored_value(import_file, select_tracks):
     await import_file(f"{HEADER}way/1,Valle Rojo,41.56,2.25,valle.es\n")
 
