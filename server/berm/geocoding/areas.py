@@ -16,7 +16,7 @@ _COUNTRY_ALIASES = {
     "AT": ["Österreich"],
     "AU": [
         *("NSW", "New South Wales", "QLD", "Queensland", "VIC", "Victoria"),
-        *("SA", "South Australia", "WA", "Western Australia", "Tasmania"),
+        *("South Australia", "Western Australia", "Tasmania"),
     ],
     "BE": ["België", "Belgique"],
     "BR": ["Brasil"],

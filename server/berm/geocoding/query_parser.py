@@ -28,10 +28,10 @@ def parse_place_queries(text: str) -> list[PlaceQuery]:
     Handles "Springfield, IL", "Cordoba Argentina", "Munich Bavaria" and addresses such as
     "Calle Mayor 5, 28013 Madrid", of which the gazetteer knows only the town.
     """
-    segments = [segment for segment in _SEPARATOR_PATTERN.split(text) if normalize_name(segment)]
+    segments = _split_segments(text)
     # A few names have a number: "25 de Mayo".
-    literal_name, *qualifiers = text.split(",")
-    queries = [PlaceQuery(normalize_name(literal_name), _intersect_areas(qualifiers))]
+    literal_name, _, rest = text.partition(",")
+    queries = [PlaceQuery(normalize_name(literal_name), _intersect_areas(_split_segments(rest)))]
     for index, segment in enumerate(segments):
         name_prefix = normalize_name(segment)
         queries.append(PlaceQuery(name_prefix, _intersect_areas(segments[index + 1 :])))
@@ -43,6 +43,10 @@ def parse_place_queries(text: str) -> list[PlaceQuery]:
         queries += _drop_trailing_region(segments[-1].split())
     distinct_queries = dict.fromkeys(query for query in queries if query.name_prefix)
     return list(distinct_queries)[:MAX_INTERPRETATION_COUNT]
+
+
+def _split_segments(text: str) -> list[str]:
+    return [segment for segment in _SEPARATOR_PATTERN.split(text) if normalize_name(segment)]
 
 
 def _intersect_areas(qualifiers: list[str]) -> frozenset[str]:

@@ -29,12 +29,19 @@ async def test_location_is_removed(client, store_file):
     assert "location" not in av.open(BytesIO(content)).metadata
 
 
-async def test_frames_audio_and_rotation_are_kept(client, store_file):
-    key = await store_file("video", encode_video(seconds=3, rotation=-90))
+async def test_audio_is_kept(client, store_file):
+    key = await store_file("video", encode_video())
 
     container = av.open(BytesIO(await download_file(client, key)))
 
     assert [stream.type for stream in container.streams] == ["video", "audio"]
+
+
+async def test_every_frame_keeps_its_rotation(client, store_file):
+    key = await store_file("video", encode_video(seconds=3, rotation=-90))
+
+    container = av.open(BytesIO(await download_file(client, key)))
+
     assert [frame.rotation for frame in container.decode(video=0)] == [-90, -90, -90]
 
 
