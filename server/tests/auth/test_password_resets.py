@@ -45,12 +45,19 @@ async def test_answer_is_the_same_with_and_without_an_account(client, rider):
     )
 
 
-async def test_unknown_email_gets_no_mail_and_is_not_kept(client, resources, mailbox):
+async def test_unknown_email_gets_no_mail(client, resources, mailbox):
     await client.post("/auth/forgot", json={"email": "nobody@example.com"})
 
     await run_queued_jobs(resources)
 
     assert mailbox == []
+
+
+async def test_unknown_email_is_not_kept(client, resources):
+    await client.post("/auth/forgot", json={"email": "nobody@example.com"})
+
+    await run_queued_jobs(resources)
+
     assert await list_token_hashes(resources.database) == []
 
 

@@ -3,12 +3,19 @@ import pytest
 from tests.media.samples import draw_noise, encode_image, encode_video
 
 
-async def test_photo_is_served_without_a_token_and_is_immutable(client, store_file):
+async def test_photo_is_served_without_a_token(client, store_file):
     key = await store_file("photo", encode_image())
 
     response = await client.get(f"/media/{key}")
 
     assert response.headers["Content-Type"] == "image/jpeg"
+
+
+async def test_photo_is_cached_as_immutable(client, store_file):
+    key = await store_file("photo", encode_image())
+
+    response = await client.get(f"/media/{key}")
+
     assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
 
 

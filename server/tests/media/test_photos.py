@@ -41,13 +41,20 @@ async def test_color_profile_is_kept(client, store_file):
     assert photo.info["icc_profile"] == profile
 
 
-async def test_large_photo_is_reduced_and_gets_a_thumbnail(client, store_file):
+async def test_large_photo_is_reduced(client, store_file):
     key = await store_file("photo", encode_image(draw_frame((4000, 3000))))
 
     photo = await download_image(client, key)
+
+    assert photo.size == (2048, 1536)
+
+
+async def test_photo_gets_a_thumbnail(client, store_file):
+    key = await store_file("photo", encode_image(draw_frame((4000, 3000))))
+
     thumbnail = await download_image(client, f"{key}/thumbnail")
 
-    assert (photo.size, thumbnail.size) == ((2048, 1536), (480, 360))
+    assert thumbnail.size == (480, 360)
 
 
 async def test_thin_strip_keeps_one_row_of_pixels(client, store_file):

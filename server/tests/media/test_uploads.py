@@ -42,12 +42,21 @@ async def fail_when_read():
 
 
 @pytest.mark.parametrize("kind", SAMPLE_BUILDERS)
-async def test_upload_sets_the_key_and_keeps_the_version(store_file, fetch_track, kind):
+async def test_upload_sets_the_key(store_file, fetch_track, kind):
     key = await store_file(kind, SAMPLE_BUILDERS[kind]())
 
     detail = await fetch_track()
 
-    assert (detail[f"{kind}Key"], detail["version"]) == (key, 1)
+    assert detail[f"{kind}Key"] == key
+
+
+@pytest.mark.parametrize("kind", SAMPLE_BUILDERS)
+async def test_upload_keeps_the_version(store_file, fetch_track, kind):
+    await store_file(kind, SAMPLE_BUILDERS[kind]())
+
+    detail = await fetch_track()
+
+    assert detail["version"] == 1
 
 
 async def test_photo_reaches_the_catalog(client, store_file, rider):
