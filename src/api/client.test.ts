@@ -143,3 +143,38 @@ test('never shows the error page of a proxy', async () => {
 
   expect(message).toMatch(/^Something went wrong/);
 });
+
+describe('a request that outlasts its sign-in', () => {
+  async function createApiThatSwitchesAccount(response) {
+    const api = await createSignedInApi();
+    const server = installFakeServer({
+      'POST /auth/refresh': () => createTokens(3),
+      async 'PATCH /me'() {
+        await api.clearTokens();
+        await api.saveTokens(createTokens(2));
+        return response;
+      },
+    });
+    return {api, server};
+  }
+
+  test('does not deliver its answer to the next account', async () => {
+    const {api} = await createApiThatSwitchesAccount({units: 'mi'});
+
+    const result = unwrap(api.http.PATCH('/me', {body: {units: 'mi'}}));
+
+    await expect(result).rejects.toMatchObject({code: 'unauthenticated'});
+  });
+
+  test('is not repeated with the next account’s token', async () => {
+    const {api, server} = await createApiThatSwitchesAccount(
+      createErrorResponse(401, 'unauthenticated'),
+    );
+
+    await api.http.PATCH('/me', {body: {units: 'mi'}}).catch(() => {});
+
+    expect(server.requests.map(({authorization}) => authorization)).toEqual([
+      'Bearer access-1',
+    ]);
+  });
+});

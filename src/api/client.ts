@@ -1,6 +1,6 @@
 import createClient, {type Client} from 'openapi-fetch';
 
-import {NetworkError, unwrap} from './errors';
+import {ApiError, NetworkError, unwrap} from './errors';
 import {fetchWithTimeout} from './fetchWithTimeout';
 import {createListeners} from './listeners';
 import type {paths} from './schema';
@@ -15,6 +15,8 @@ export interface ApiClient extends TokenManager {
   http: Client<paths>;
   /** Reports a request that got no answer, or a 5xx answer. */
   onRequestFailure(listener: () => void): () => void;
+  /** Reports a 403 answer. */
+  onForbidden(listener: () => void): () => void;
 }
 
 interface Options {
@@ -26,18 +28,28 @@ export function createApiClient(options: Options): ApiClient {
   const baseUrl = options.baseUrl.replace(/\/$/, '');
   const http = createClient<paths>({baseUrl, fetch: sendRequest});
   const failureListeners = createListeners();
+  const forbiddenListeners = createListeners();
   const tokenManager = createTokenManager(options.tokenStorage, refreshToken =>
     unwrap(http.POST('/auth/refresh', {body: {refreshToken}})),
   );
 
-  function sendWithToken(request: Request): Promise<Response> {
+  async function sendWithToken(request: Request): Promise<Response> {
     // A request's body can be read once, and a 401 sends it a second time.
     const attempt = request.clone();
     attempt.headers.set(
       'Authorization',
       `Bearer ${tokenManager.getAccessToken()}`,
     );
-    return fetchWithTimeout(attempt);
+    const signOutCount = tokenManager.getSignOutCount();
+    const response = await fetchWithTimeout(attempt);
+    if (signOutCount !== tokenManager.getSignOutCount()) {
+      // The next account must neither receive this answer nor repeat the request.
+      throw new ApiError(401, {
+        code: 'unauthenticated',
+        message: 'The sign-in ended while the request was in flight',
+      });
+    }
+    return response;
   }
 
   async function sendRequest(request: Request): Promise<Response> {
@@ -54,6 +66,8 @@ export function createApiClient(options: Options): ApiClient {
     onResponse({response}) {
       if (response.status >= 500) {
         failureListeners.notify();
+      } else if (response.status === 403) {
+        forbiddenListeners.notify();
       }
     },
     onError({error}) {
@@ -68,5 +82,6 @@ export function createApiClient(options: Options): ApiClient {
     baseUrl,
     http,
     onRequestFailure: failureListeners.add,
+    onForbidden: forbiddenListeners.add,
   };
 }

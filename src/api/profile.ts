@@ -1,5 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useEffect} from 'react';
 
 import {useApi} from './ApiContext';
 import {unwrap} from './errors';
@@ -20,6 +20,17 @@ export function useProfile(): Schemas['Profile'] {
 
 export function useProfileQuery() {
   const api = useApi();
+  const queryClient = useQueryClient();
+
+  // The app offers only what the profile allows, so a 403 means it is outdated.
+  useEffect(
+    () =>
+      api.onForbidden(() =>
+        queryClient.invalidateQueries({queryKey: PROFILE_QUERY_KEY}),
+      ),
+    [api, queryClient],
+  );
+
   return useQuery({
     queryKey: PROFILE_QUERY_KEY,
     queryFn: ({signal}) => unwrap(api.http.GET('/me', {signal})),

@@ -33,7 +33,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
 }
 
 /** Stores the profile, then the most recently loaded queries that fit. */
-export function serializeQueryCache(client: PersistedClient): string {
+function serializeQueryCache(client: PersistedClient): string {
   const rankedQueries = orderBy(
     client.clientState.queries.map(trimQuery),
     [

@@ -11,7 +11,7 @@ import {PROFILE_QUERY_KEY} from './profile';
 import type {Schemas} from './types';
 
 /** The prefix of every track's ratings query. */
-export const RATINGS_QUERY_KEY = ['ratings'];
+const RATINGS_QUERY_KEY = ['ratings'];
 
 export function useRatings(trackId: string) {
   const api = useApi();

@@ -9,6 +9,8 @@ export interface TokenManager {
   getAccessToken(): string | null;
   saveTokens(tokens: Tokens): Promise<void>;
   clearTokens(): Promise<void>;
+  /** Changes when a sign-in ends, and not when its tokens rotate. */
+  getSignOutCount(): number;
   /**
    * Concurrent calls share one request. Resolves to false when the sign-in has
    * ended, and rejects when the server could not be asked.
@@ -24,6 +26,7 @@ export function createTokenManager(
 ): TokenManager {
   const expiryListeners = createListeners();
   let tokens: Tokens | null = null;
+  let signOutCount = 0;
   let pendingRefresh: Promise<boolean> | null = null;
 
   function saveTokens({accessToken, refreshToken, pollToken}: Tokens) {
@@ -33,6 +36,7 @@ export function createTokenManager(
 
   function clearTokens() {
     tokens = null;
+    signOutCount++;
     return tokenStorage.clearTokens();
   }
 
@@ -71,6 +75,7 @@ export function createTokenManager(
     getAccessToken: () => tokens?.accessToken ?? null,
     saveTokens,
     clearTokens,
+    getSignOutCount: () => signOutCount,
     refreshTokens() {
       pendingRefresh ??= rotateTokens().finally(() => {
         pendingRefresh = null;
