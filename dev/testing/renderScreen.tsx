@@ -19,6 +19,12 @@ import {createProfile, createSignedInApi} from './accountFactories';
 import {createTestDevice} from './testDevice';
 
 const TestStack = createNativeStackNavigator();
+const INITIAL_STATE = {index: 1, routes: [{name: 'Previous'}, {name: 'Test'}]};
+
+/** What the tested screen returns to when it closes. */
+function PreviousScreen() {
+  return null;
+}
 
 interface ScreenOptions {
   params?: object;
@@ -38,10 +44,14 @@ export async function renderScreen(
         <ApiContext value={api}>
           <QueryClientProvider client={queryClient}>
             <ProfileContext value={createProfile(profile)}>
-              <NavigationContainer>
+              <NavigationContainer initialState={INITIAL_STATE}>
                 <TestStack.Navigator
                   screenOptions={{headerShown: false}}
                   screenLayout={renderScreenLayout}>
+                  <TestStack.Screen
+                    name="Previous"
+                    component={PreviousScreen}
+                  />
                   <TestStack.Screen
                     name="Test"
                     component={Component}

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useFeedbackStore} from '../stores/feedback';
+import {cancelConfirmation, useFeedbackStore} from '../stores/feedback';
 import {ConfirmationDialog} from './ConfirmationDialog';
 import {ToastMessage} from './ToastMessage';
 
@@ -13,6 +13,10 @@ import {ToastMessage} from './ToastMessage';
 function FeedbackLayer({children}: {children: ReactNode}) {
   const isFocused = useIsFocused();
   const {toast, confirmation} = useFeedbackStore();
+
+  // A link or a notification can open another screen while a dialog is shown.
+  useEffect(() => (isFocused ? cancelConfirmation : undefined), [isFocused]);
+
   return (
     <View style={styles.layer}>
       <View

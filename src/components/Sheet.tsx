@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactNode, useEffect, useRef} from 'react';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
@@ -7,6 +6,10 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStyles, spacing, useTheme} from '../theme';
+import {useCloseScreen} from './useCloseScreen';
+
+/** An earlier press on the backdrop is the second half of a double tap. */
+export const BACKDROP_DELAY_MS = 500;
 
 interface Props {
   label: string;
@@ -21,12 +24,20 @@ export function Sheet({label, isTall = false, children}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const sheetRef = useRef<ActionSheetRef>(null);
+  const [isBackdropActive, setIsBackdropActive] = useState(false);
   const maxHeight =
     useWindowDimensions().height - useSafeAreaInsets().top - spacing.sm;
 
   useEffect(() => sheetRef.current?.show(), []);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsBackdropActive(true),
+      BACKDROP_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ActionSheet
@@ -37,6 +48,7 @@ export function Sheet({label, isTall = false, children}: Props) {
       // The navigator handles Android's back button. The sheet's own handler
       // would also take it from a form that is open above the sheet.
       closeOnPressBack={false}
+      closeOnTouchBackdrop={isBackdropActive}
       keyboardHandlerEnabled={false}
       drawUnderStatusBar={false}
       useBottomSafeAreaPadding={false}
@@ -45,7 +57,7 @@ export function Sheet({label, isTall = false, children}: Props) {
       backdropProps={{role: 'button', 'aria-label': t('common.dismiss')}}
       containerStyle={styles.container}
       CustomHeaderComponent={<View style={styles.handle} />}
-      onClose={() => navigation.goBack()}>
+      onClose={closeScreen}>
       <View
         role="dialog"
         aria-label={label}

@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useCloseScreen} from '../components/useCloseScreen';
 import {requestConfirmation} from '../stores/feedback';
 
 /**
@@ -11,6 +12,7 @@ import {requestConfirmation} from '../stores/feedback';
 export function useDiscardGuard(isDirty: boolean): () => void {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isSaved = useRef(false);
 
   usePreventRemove(isDirty, async ({data}) => {
@@ -30,6 +32,6 @@ export function useDiscardGuard(isDirty: boolean): () => void {
 
   return function closeSavedForm() {
     isSaved.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }

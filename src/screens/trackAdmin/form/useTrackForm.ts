@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -41,7 +40,6 @@ function getSuccessKey(initialTrack: TrackDetail | null) {
 /** Saves the details first, because an upload needs a track that exists. */
 export function useTrackForm(initialTrack: TrackDetail | null) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(trackFormSchema),
     defaultValues: createFormValues(initialTrack),
@@ -106,11 +104,8 @@ export function useTrackForm(initialTrack: TrackDetail | null) {
       return;
     }
     await reload;
-    // The user can discard the form while a request is in flight.
-    if (navigation.isFocused()) {
-      showToast(t(`trackAdmin.form.${getSuccessKey(initialTrack)}`));
-      closeSavedForm();
-    }
+    showToast(t(`trackAdmin.form.${getSuccessKey(initialTrack)}`));
+    closeSavedForm();
   });
 
   return {form, storedTrack, submission, interruption, progress, cancelUpload};
