@@ -33,7 +33,10 @@ interface Props<Item> {
   skeleton?: ReactNode;
 }
 
-/** A query's items and states. It reloads on focus, and when it is pulled. */
+/**
+ * The items and states of a My tracks or Moderation query. Focus and a pull
+ * reload all track data, so that the tabs, badges and list agree with it.
+ */
 export function QueryList<Item>({
   query,
   getKey,
@@ -48,14 +51,13 @@ export function QueryList<Item>({
   const {reloadTrackData} = useTrackCache();
   const refreshControl = useRefreshControl(reloadTrackData);
   const listRef = useRef<FlatList<Item>>(null);
-  const {refetch} = query;
   const pagedQuery = 'hasNextPage' in query && query.hasNextPage ? query : null;
 
   useScrollToTop(listRef);
   useFocusEffect(
     useCallback(() => {
-      refetch({cancelRefetch: false});
-    }, [refetch]),
+      reloadTrackData();
+    }, [reloadTrackData]),
   );
 
   return (

@@ -1,5 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {pick} from 'lodash-es';
+import {useCallback} from 'react';
 
 import {useApi} from '../../api/ApiContext';
 import {MODERATION_QUERY_KEY} from '../../api/moderation';
@@ -35,14 +36,14 @@ export function useTrackCache() {
   }
 
   /** Resolves once the displayed queries have reloaded, and never rejects. */
-  async function reloadTrackData(): Promise<void> {
+  const reloadTrackData = useCallback(async () => {
     syncCatalog(api);
     await Promise.all(
       TRACK_QUERY_KEYS.map(queryKey =>
         queryClient.invalidateQueries({queryKey}),
       ),
     );
-  }
+  }, [api, queryClient]);
 
   return {applyTrack, reloadTrackData};
 }

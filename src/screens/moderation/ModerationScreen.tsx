@@ -1,5 +1,5 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -21,24 +21,12 @@ export function ModerationScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [queue, setQueue] = useState<Queue>('tracks');
-  const {data: counts, refetch} = useModerationCounts();
+  const {data: counts} = useModerationCounts();
   const queueCounts = counts && {
     tracks: counts.pendingTrackCount + counts.orphanedTrackCount,
     claims: counts.claimCount,
     reports: counts.reportCount,
   };
-
-  // A list reloads when it appears, and the counts must agree with it.
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
-
-  function selectQueue(nextQueue: Queue): void {
-    setQueue(nextQueue);
-    refetch();
-  }
 
   return (
     <Screen>
@@ -62,7 +50,7 @@ export function ModerationScreen() {
           count: queueCounts?.[value],
         }))}
         value={queue}
-        onChange={selectQueue}
+        onChange={setQueue}
         style={styles.queues}
       />
       {queue === 'tracks' && (

@@ -1,27 +1,33 @@
 import {isEqual, pick} from 'lodash-es';
 import {useEffect} from 'react';
 
-import {useApi} from '../../api/ApiContext';
 import type {useTrackDetail} from '../../api/trackDetail';
+import {useTrackCache} from '../../components/trackAdmin/useTrackCache';
 import {useTrackSummary} from '../../components/tracks/useTrackSummary';
-import {syncCatalog} from '../../stores/catalog';
+import {useCatalogStore} from '../../stores/catalog';
 
-/** Syncs the catalog when the fetched detail disagrees with the track's summary. */
+/** Reloads the lists when the fetched detail disagrees with what they show. */
 export function useCatalogRefresh(
   trackId: string,
   {data: detail, fetchStatus}: ReturnType<typeof useTrackDetail>,
 ): void {
-  const api = useApi();
+  const {reloadTrackData} = useTrackCache();
   const summary = useTrackSummary(trackId);
-  const isOutdated =
+  const isInCatalog = useCatalogStore(({catalog}) =>
+    catalog.indexById.has(trackId),
+  );
+  const hasOtherStatus = isInCatalog !== (detail?.status === 'published');
+  const hasOtherFields =
     summary !== undefined &&
+    !isEqual(summary, pick(detail, Object.keys(summary)));
+  const isOutdated =
     detail !== undefined &&
     fetchStatus === 'idle' &&
-    !isEqual(summary, pick(detail, Object.keys(summary)));
+    (hasOtherStatus || hasOtherFields);
 
   useEffect(() => {
     if (isOutdated) {
-      syncCatalog(api);
+      reloadTrackData();
     }
-  }, [api, isOutdated]);
+  }, [isOutdated, reloadTrackData]);
 }
