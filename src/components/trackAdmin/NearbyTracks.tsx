@@ -7,6 +7,7 @@ import {ListRow} from '../ListRow';
 import {RowGroup} from '../RowGroup';
 import {TRACK_TYPE_ICONS} from '../tracks/trackIcons';
 import {useDistanceFormatter} from '../tracks/useDistanceLabel';
+import {useProfile} from '../../api/profile';
 import type {Coordinates} from '../../domain/coordinates';
 import {getDistanceKm} from '../../domain/distance';
 import {useNearbyTracks} from './useNearbyTracks';
@@ -22,6 +23,7 @@ interface Props {
 export function NearbyTracks({position, hint, trackId}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {units} = useProfile();
   const formatDistance = useDistanceFormatter();
   const tracks = useNearbyTracks(position).filter(({id}) => id !== trackId);
 
@@ -32,7 +34,9 @@ export function NearbyTracks({position, hint, trackId}: Props) {
     <RowGroup>
       <Banner
         icon="map-marker-radius"
-        message={t('trackAdmin.nearby.title')}
+        message={t('trackAdmin.nearby.title', {
+          radius: t(`trackAdmin.nearby.radius.${units}`),
+        })}
         detail={hint}
         style={styles.banner}
       />

@@ -38,7 +38,7 @@ export function useConfirmNewTrack(): (
   position: Coordinates,
 ) => Promise<boolean> {
   const {t} = useTranslation();
-  const {pendingTracks} = useProfile();
+  const {pendingTracks, units} = useProfile();
   return async position => {
     const {entries} = useCatalogStore.getState().catalog;
     const tracks = findNearbyTracks(entries, pendingTracks, position);
@@ -47,6 +47,7 @@ export function useConfirmNewTrack(): (
       requestConfirmation({
         title: t('trackAdmin.nearby.confirmTitle'),
         message: t('trackAdmin.nearby.confirmMessage', {
+          radius: t(`trackAdmin.nearby.radius.${units}`),
           names: tracks.map(({name}) => `• ${name}`).join('\n'),
         }),
         confirmLabel: t('trackAdmin.nearby.confirm'),

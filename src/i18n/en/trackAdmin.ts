@@ -78,10 +78,11 @@ export const trackAdmin = {
     confirm: 'Use this position',
   },
   nearby: {
-    title: 'Already listed within 1 km',
+    radius: {km: '1 km', mi: '0.6 mi'},
+    title: 'Already listed within {{radius}}',
     hint: 'If one of these is your track, open it instead of adding it again.',
     confirmTitle: 'Is it already listed?',
-    confirmMessage: 'Within 1 km of this position:\n{{names}}',
+    confirmMessage: 'Within {{radius}} of this position:\n{{names}}',
     confirm: 'Add as a new track',
   },
   hours: {
