@@ -1,29 +1,38 @@
 import type {MapStyleElement} from 'react-native-maps';
 
+import {darkColors} from '../theme/colors';
+
 /** Business pins would compete with the track markers. */
 export const LIGHT_MAP_STYLE: MapStyleElement[] = [
   {featureType: 'poi', elementType: 'labels', stylers: [{visibility: 'off'}]},
 ];
 
 export const DARK_MAP_STYLE: MapStyleElement[] = [
-  {elementType: 'geometry', stylers: [{color: '#16263F'}]},
-  {elementType: 'labels.text.fill', stylers: [{color: '#A3B5C9'}]},
-  {elementType: 'labels.text.stroke', stylers: [{color: '#0A1424'}]},
-  {featureType: 'road', elementType: 'geometry', stylers: [{color: '#2A4060'}]},
+  {elementType: 'geometry', stylers: [{color: darkColors.surface}]},
+  {elementType: 'labels.text.fill', stylers: [{color: darkColors.textMuted}]},
+  {
+    elementType: 'labels.text.stroke',
+    stylers: [{color: darkColors.gradientStart}],
+  },
+  {
+    featureType: 'road',
+    elementType: 'geometry',
+    stylers: [{color: darkColors.divider}],
+  },
   {
     featureType: 'administrative',
     elementType: 'geometry.stroke',
-    stylers: [{color: '#4A5B70'}],
+    stylers: [{color: darkColors.outline}],
   },
   {
     featureType: 'poi.park',
     elementType: 'geometry',
-    stylers: [{color: '#163B29'}],
+    stylers: [{color: darkColors.successBackground}],
   },
   {
     featureType: 'water',
     elementType: 'geometry',
-    stylers: [{color: '#0A1424'}],
+    stylers: [{color: darkColors.gradientStart}],
   },
   ...LIGHT_MAP_STYLE,
 ];
