@@ -41,7 +41,8 @@ export function ListRow({
         <AppText
           variant="secondary"
           color="textMuted"
-          numberOfLines={1}
+          align="right"
+          numberOfLines={2}
           style={styles.value}>
           {value}
         </AppText>

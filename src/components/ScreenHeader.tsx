@@ -21,22 +21,24 @@ export function ScreenHeader({title, leading, action}: Props) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      {leading && (
-        <IconButton
-          icon={LEADING_ICONS[leading]}
-          label={t(`common.${leading}`)}
-          onPress={() => navigation.goBack()}
-          style={styles.leading}
-        />
-      )}
-      <AppText
-        role="heading"
-        variant={leading ? 'heading' : 'title'}
-        maxFontSizeMultiplier={1.3}
-        numberOfLines={2}
-        style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        {leading && (
+          <IconButton
+            icon={LEADING_ICONS[leading]}
+            label={t(`common.${leading}`)}
+            onPress={() => navigation.goBack()}
+            style={styles.leading}
+          />
+        )}
+        <AppText
+          role="heading"
+          variant={leading ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={2}
+          style={styles.title}>
+          {title}
+        </AppText>
+      </View>
       {action}
     </View>
   );
@@ -46,10 +48,21 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget + spacing.lg,
     flexDirection: 'row',
+    // With large text, the action moves below the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
+  heading: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   leading: {marginLeft: -spacing.md},
-  title: {flex: 1},
+  title: {flexShrink: 1},
 });

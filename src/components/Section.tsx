@@ -33,6 +33,11 @@ export function Section({title, isProminent, action, children}: Props) {
 
 const styles = StyleSheet.create({
   section: {gap: spacing.sm},
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
 });

@@ -26,7 +26,10 @@ export function TrackContact({track}: {track: ContactDetails}) {
             icon={CONTACT_ICONS[kind]}
             title={text}
             trailing={
-              <AppText variant="secondaryStrong" color="primary">
+              <AppText
+                variant="secondaryStrong"
+                color="primary"
+                maxFontSizeMultiplier={1.3}>
                 {t(`trackDetail.contact.${kind}`)}
               </AppText>
             }

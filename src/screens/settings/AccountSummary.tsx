@@ -21,7 +21,7 @@ export function AccountSummary() {
         <AppText variant="heading" numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="secondary" color="textMuted" numberOfLines={1}>
+        <AppText variant="secondary" color="textMuted">
           {email}
         </AppText>
       </View>

@@ -78,7 +78,7 @@ export function TrackCard({track, isNearest = false, hasDistanceNote}: Props) {
             </AppText>
           )}
         </View>
-        <View style={styles.subtitleRow}>
+        <View style={[styles.subtitleRow, hasDistanceNote && styles.wrapping]}>
           <AppText variant="caption" color="textMuted" style={styles.subtitle}>
             {content.subtitle}
           </AppText>
@@ -132,6 +132,7 @@ const useStyles = createStyles(({colors, radii, shadows, spacing}) => ({
   name: {flexGrow: 1, flexBasis: '55%', minWidth: 0},
   longName: {flexBasis: '100%'},
   subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  wrapping: {flexWrap: 'wrap'},
   subtitle: {flexShrink: 1},
   distanceNote: {flexShrink: 0, alignSelf: 'flex-start', marginLeft: 'auto'},
 }));

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
@@ -28,18 +28,20 @@ export function DayRow({dayIndex, intervals, isExpanded, onPress}: Props) {
       aria-expanded={isExpanded}
       onPress={onPress}
       style={styles.row}>
-      <AppText variant={isExpanded ? 'bodyStrong' : 'body'} style={styles.name}>
-        {dayName}
-      </AppText>
-      {!(isExpanded && isOpen) && (
-        <AppText
-          variant="secondary"
-          color={isOpen ? 'text' : 'textMuted'}
-          align="right"
-          style={styles.times}>
-          {lines.join('\n')}
+      <View style={styles.texts}>
+        <AppText variant={isExpanded ? 'bodyStrong' : 'body'}>
+          {dayName}
         </AppText>
-      )}
+        {!(isExpanded && isOpen) && (
+          <AppText
+            variant="secondary"
+            color={isOpen ? 'text' : 'textMuted'}
+            align="right"
+            style={styles.times}>
+            {lines.join('\n')}
+          </AppText>
+        )}
+      </View>
       <Icon
         name={isExpanded ? 'chevron-up' : 'chevron-down'}
         color="textMuted"
@@ -57,6 +59,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  name: {flexGrow: 1},
-  times: {flexShrink: 1},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  times: {flexGrow: 1},
 });
