@@ -11,7 +11,7 @@ export interface RecordedRequest {
 /** Returns a Response or its JSON body. A thrown error is a network failure. */
 type RouteHandler = (request: RecordedRequest) => unknown;
 
-export interface FakeServer {
+interface FakeServer {
   requests: RecordedRequest[];
   setRoute(route: string, handler: RouteHandler): void;
   getRequests(route: string): RecordedRequest[];

@@ -1,3 +1,5 @@
+import {jest} from '@jest/globals';
+
 export const READY_FRAME = {type: 'ready', heartbeatSeconds: 25};
 export const RETRY_LATER_CODE = 1013;
 

@@ -1,4 +1,4 @@
-export interface Listeners<Arguments extends unknown[]> {
+interface Listeners<Arguments extends unknown[]> {
   /** Returns the function that removes `listener`. */
   add(listener: (...values: Arguments) => void): () => void;
   notify(...values: Arguments): void;

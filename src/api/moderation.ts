@@ -8,7 +8,7 @@ import {useApi} from './ApiContext';
 import type {ApiClient} from './client';
 import {unwrap} from './errors';
 import {useProfile} from './profile';
-import {createTrackParams} from './trackAdmin';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 /** The prefix of every moderation query's key. */

@@ -8,6 +8,7 @@ import {
 import type {Retraction} from '../domain/notices';
 import {useApi} from './ApiContext';
 import {unwrap} from './errors';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 const RETRACTION_PATHS = {
@@ -28,7 +29,7 @@ export function useTrackNotices(trackId: string) {
     async queryFn({signal}) {
       const page = await unwrap(
         api.http.GET('/tracks/{track_id}/notices', {
-          params: {path: {track_id: trackId}},
+          params: createTrackParams(trackId),
           signal,
         }),
       );
@@ -46,7 +47,7 @@ export function useSentNotices(trackId: string) {
     queryFn: ({pageParam: cursor, signal}) =>
       unwrap(
         api.http.GET('/tracks/{track_id}/sent-notices', {
-          params: {path: {track_id: trackId}, query: {cursor}},
+          params: {...createTrackParams(trackId), query: {cursor}},
           signal,
         }),
       ),
@@ -62,7 +63,7 @@ export function useSendNotice(trackId: string) {
     mutationFn: (body: Schemas['NoticeCreate']) =>
       unwrap(
         api.http.POST('/tracks/{track_id}/notices', {
-          params: {path: {track_id: trackId}},
+          params: createTrackParams(trackId),
           body,
         }),
       ),

@@ -8,6 +8,7 @@ import {
 import {useApi} from './ApiContext';
 import {unwrap} from './errors';
 import {PROFILE_QUERY_KEY} from './profile';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 /** The prefix of every track's ratings query. */
@@ -20,7 +21,7 @@ export function useRatings(trackId: string) {
     queryFn: ({pageParam: cursor, signal}) =>
       unwrap(
         api.http.GET('/tracks/{track_id}/ratings', {
-          params: {path: {track_id: trackId}, query: {cursor}},
+          params: {...createTrackParams(trackId), query: {cursor}},
           signal,
         }),
       ),
@@ -34,7 +35,7 @@ export function useRatings(trackId: string) {
 export function useSetOwnRating(trackId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const params = {path: {track_id: trackId}};
+  const params = createTrackParams(trackId);
   return useMutation({
     mutationFn: (body: Schemas['RatingInput'] | null) =>
       unwrap(

@@ -2,6 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {useApi} from './ApiContext';
 import {unwrap} from './errors';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 const OWN_CLAIMS_QUERY_KEY = ['ownClaims'];
@@ -23,7 +24,7 @@ export function useClaimTrack(trackId: string) {
     mutationFn: (body: Schemas['ClaimCreate']) =>
       unwrap(
         api.http.POST('/tracks/{track_id}/claims', {
-          params: {path: {track_id: trackId}},
+          params: createTrackParams(trackId),
           body,
         }),
       ),
@@ -38,7 +39,7 @@ export function useReportTrack(trackId: string) {
     mutationFn: (body: Schemas['TrackReportCreate']) =>
       unwrap(
         api.http.POST('/tracks/{track_id}/reports', {
-          params: {path: {track_id: trackId}},
+          params: createTrackParams(trackId),
           body,
         }),
       ),

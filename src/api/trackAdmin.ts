@@ -4,13 +4,10 @@ import {useApi} from './ApiContext';
 import type {ApiClient} from './client';
 import {unwrap} from './errors';
 import {getTrackDetailQueryKey} from './trackDetail';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 export const ADMINISTERED_TRACKS_QUERY_KEY = ['administeredTracks'];
-
-export function createTrackParams(trackId: string) {
-  return {path: {track_id: trackId}};
-}
 
 export function useAdministeredTracks() {
   const api = useApi();

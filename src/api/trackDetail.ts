@@ -4,6 +4,7 @@ import {union, without} from 'lodash-es';
 import {useApi} from './ApiContext';
 import {ApiError, unwrap} from './errors';
 import {PROFILE_QUERY_KEY} from './profile';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 export function getTrackDetailQueryKey(trackId: string): string[] {
@@ -21,7 +22,7 @@ export function useTrackDetail(trackId: string) {
     queryFn: ({signal}) =>
       unwrap(
         api.http.GET('/tracks/{track_id}', {
-          params: {path: {track_id: trackId}},
+          params: createTrackParams(trackId),
           signal,
         }),
       ).catch(error => {
@@ -37,7 +38,7 @@ export function useTrackDetail(trackId: string) {
 export function useSetFollowing(trackId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const options = {params: {path: {track_id: trackId}}};
+  const options = {params: createTrackParams(trackId)};
   return useMutation({
     // Repeated toggles reach the server in order.
     scope: {id: `follow/${trackId}`},

@@ -2,6 +2,7 @@ import type {PickedMedia} from '../contexts/deviceTypes';
 import type {ApiClient} from './client';
 import {ApiError, NetworkError, unwrap} from './errors';
 import {uploadLimits} from './fieldLimits';
+import {createTrackParams} from './trackParams';
 import type {Schemas} from './types';
 
 export type MediaKind = 'photo' | 'video';
@@ -109,7 +110,7 @@ export async function uploadMedia(
 export function deleteMedia(api: ApiClient, trackId: string, kind: MediaKind) {
   return unwrap(
     api.http.DELETE(`/tracks/{track_id}/${kind}`, {
-      params: {path: {track_id: trackId}},
+      params: createTrackParams(trackId),
     }),
   );
 }

@@ -17,7 +17,7 @@ import {EmptyState} from './EmptyState';
 import {loadNextPage, NextPageFooter} from './NextPageFooter';
 import {OfflineBanner} from './OfflineBanner';
 import {QueryFallback} from './QueryFallback';
-import {useBottomPadding} from './ScrollScreen';
+import {useBottomPadding} from './useBottomPadding';
 import {useRefreshControl} from './useRefreshControl';
 import {spacing} from '../theme';
 import {useTrackCache} from './trackAdmin/useTrackCache';

@@ -1,10 +1,10 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactNode, type Ref, useContext} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {sizes, spacing} from '../theme';
+import {spacing} from '../theme';
 import {Screen} from './Screen';
+import {useBottomPadding} from './useBottomPadding';
 
 interface Props {
   header?: ReactNode;
@@ -12,18 +12,6 @@ interface Props {
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
-}
-
-/** The distance from the screen's lower edge to the floating tab bar. */
-export function useTabBarOffset(): number {
-  return Math.max(useSafeAreaInsets().bottom, spacing.md);
-}
-
-/** The padding that keeps scrolled content clear of the tab bar or home bar. */
-export function useBottomPadding(): number {
-  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const tabBarOffset = useTabBarOffset();
-  return isInsideTabs ? tabBarOffset + sizes.tabBar + spacing.lg : tabBarOffset;
 }
 
 /** A screen whose content scrolls and avoids the keyboard. */

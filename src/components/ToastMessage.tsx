@@ -5,7 +5,7 @@ import {hideToast, type Toast} from '../stores/feedback';
 import {createStyles} from '../theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
-import {useTabBarOffset} from './ScrollScreen';
+import {useTabBarOffset} from './useBottomPadding';
 
 const TOAST_DURATION_MS = 4000;
 

@@ -1,6 +1,6 @@
 import type {Coordinates} from './coordinates';
 
-export interface DirectionsUrls {
+interface DirectionsUrls {
   mapAppUrl: string;
   /** The fallback for a phone without a map app. */
   browserUrl: string;

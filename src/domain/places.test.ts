@@ -12,10 +12,20 @@ function searchLabels(recentLabels, localities, query) {
   return searchPlaces(places, query).map(({label}) => label);
 }
 
-test('lists a recent place before localities, and each name once', () => {
+test('lists a recent place before localities', () => {
   const labels = searchLabels(
     ['Alcalá, Spain'],
-    ['Alcañiz', 'Alcalá', 'Alcañiz', null, 'Toledo'],
+    ['Alcañiz', null, 'Toledo'],
+    'alca',
+  );
+
+  expect(labels).toEqual(['Alcalá, Spain', 'Alcañiz']);
+});
+
+test('lists each name once', () => {
+  const labels = searchLabels(
+    ['Alcalá, Spain'],
+    ['Alcañiz', 'Alcalá', 'Alcañiz'],
     'alca',
   );
 

@@ -5,7 +5,7 @@ import {createSearchText, filterBySearch, parseSearchTerms} from './search';
 
 export type Place = Schemas['Place'];
 
-export interface IndexedPlace {
+interface IndexedPlace {
   place: Place;
   searchText: string;
 }

@@ -33,7 +33,7 @@ export const EMPTY_FILTERS: TrackFilters = {
   isFollowed: false,
 };
 
-export interface FilterContext {
+interface FilterContext {
   /** Without an origin, `maxDistanceKm` is ignored. */
   origin: Coordinates | null;
   followedTrackIds: string[];

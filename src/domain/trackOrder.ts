@@ -4,7 +4,7 @@ import {getDistanceKm} from './distance';
 
 const METRES_PER_KM = 1000;
 
-export function sortByName(entries: CatalogEntry[]): CatalogEntry[] {
+function sortByName(entries: CatalogEntry[]): CatalogEntry[] {
   return entries.slice().sort((first, second) => {
     if (first.searchText === second.searchText) {
       return 0;
@@ -18,7 +18,7 @@ export function sortByName(entries: CatalogEntry[]): CatalogEntry[] {
  * and an index into one integer: a typed array sorts without a comparator,
  * which is several times faster on an engine without a JIT compiler.
  */
-export function sortByDistance(
+function sortByDistance(
   entries: CatalogEntry[],
   origin: Coordinates,
 ): CatalogEntry[] {

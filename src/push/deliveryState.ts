@@ -10,7 +10,7 @@ const deliveryStateSchema = z.object({
   announcedIds: z.array(z.string()),
 });
 
-export type DeliveryState = z.infer<typeof deliveryStateSchema>;
+type DeliveryState = z.infer<typeof deliveryStateSchema>;
 
 const STORAGE_KEY = `${ACCOUNT_KEY_PREFIX}noticeDelivery`;
 

@@ -6,7 +6,7 @@ import type {SystemNotifier} from '../contexts/deviceTypes';
 import {storage} from '../storage';
 import {onSignOut} from '../stores/session';
 import {announceFrames} from './announceFrames';
-import {catchUp} from './catchUp';
+import {deliverMissedFrames} from './deliverMissedFrames';
 import {openNoticeSocket} from './noticeSocket';
 import type {PushGateway} from './PushGateway';
 
@@ -39,7 +39,8 @@ export function createSocketPushGateway({api, notifier}: Options): PushGateway {
         return announceFrames(frames, notifier);
       }
       return openNoticeSocket(api, {
-        onReady: signal => catchUp({http: api.http, deliverFrames, signal}),
+        onReady: signal =>
+          deliverMissedFrames({http: api.http, deliverFrames, signal}),
         onNotice: frame => deliverFrames([frame]),
       });
     },

@@ -9,7 +9,7 @@ const FORMAT_VERSION = 2;
 export const CHUNK_SIZE = 250;
 export const MANIFEST_KEY = 'catalog/manifest';
 
-export interface StoredCatalog {
+interface StoredCatalog {
   entries: CatalogEntry[];
   cursor: string | null;
   syncedAt: number | null;

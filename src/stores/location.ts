@@ -14,7 +14,7 @@ export const MAX_FIX_AGE_MS = 10 * MS_PER_MINUTE;
 const MAX_RECENT_PLACE_COUNT = 5;
 
 /** The point that distances are measured from. It never leaves the phone. */
-export interface LocationContext extends Coordinates {
+interface LocationContext extends Coordinates {
   source: 'gps' | 'manual';
   label: string | null;
   fixedAt: number;

@@ -13,7 +13,7 @@ function enqueueWrite(write: () => Promise<void>): Promise<void> {
 
 /**
  * The storage of persisted stores. Android runs concurrent writes on a thread
- * pool, where an older state could be written last, so writes take turns here.
+ * pool, where an older state could be written last, so writes are queued here.
  */
 export const orderedStorage: StateStorage<Promise<void>> = {
   getItem: key => storage.getItem(key),

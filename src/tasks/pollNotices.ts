@@ -4,7 +4,7 @@ import type {paths} from '../api/schema';
 import type {TokenStorage} from '../api/TokenStorage';
 import type {SystemNotifier} from '../contexts/deviceTypes';
 import {announceFrames} from '../push/announceFrames';
-import {catchUp} from '../push/catchUp';
+import {deliverMissedFrames} from '../push/deliverMissedFrames';
 
 interface Options {
   baseUrl: string;
@@ -27,7 +27,7 @@ export async function pollNotices({
   if (!tokens) {
     return;
   }
-  await catchUp({
+  await deliverMissedFrames({
     http: createClient<paths>({
       baseUrl,
       fetch,

@@ -1,10 +1,11 @@
 import {sum} from 'lodash-es';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Schemas} from '../../api/types';
-import {createStyles} from '../../theme';
+import {spacing} from '../../theme';
 import {AppText} from '../AppText';
+import {FractionBar} from '../FractionBar';
 import {STAR_VALUES, Stars} from '../Stars';
 
 const DESCENDING_STAR_VALUES = [...STAR_VALUES].reverse();
@@ -17,7 +18,6 @@ interface Props {
 
 export function RatingOverview({track, distribution}: Props) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const average = track.ratingAvg.toFixed(1);
   const totalCount = Math.max(sum(distribution), 1);
 
@@ -46,12 +46,7 @@ export function RatingOverview({track, distribution}: Props) {
                 {stars}
               </AppText>
               <View style={styles.bar}>
-                <View
-                  style={[
-                    styles.fill,
-                    {width: `${(100 * count) / totalCount}%`},
-                  ]}
-                />
+                <FractionBar fraction={count / totalCount} color="star" />
               </View>
             </View>
           );
@@ -61,7 +56,7 @@ export function RatingOverview({track, distribution}: Props) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const styles = StyleSheet.create({
   overview: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,11 +66,5 @@ const useStyles = createStyles(({colors, radii, spacing}) => ({
   average: {alignItems: 'center'},
   bars: {flex: 1},
   barRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  bar: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colors.divider,
-  },
-  fill: {height: 6, borderRadius: radii.round, backgroundColor: colors.star},
-}));
+  bar: {flex: 1},
+});

@@ -4,7 +4,7 @@ export type ContactDetails = Partial<
   Pick<Schemas['TrackDetail'], 'phone' | 'email' | 'website'>
 >;
 
-export interface ContactLink {
+interface ContactLink {
   kind: keyof ContactDetails;
   text: string;
   url: string;

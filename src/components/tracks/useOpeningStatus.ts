@@ -11,7 +11,7 @@ import {
   type StatusLabel,
 } from './statusLabels';
 
-export interface TrackOpening {
+interface TrackOpening {
   /** The status now, then any closure that begins within a week. */
   labels: StatusLabel[];
   /** The closure in force, or else the next one to begin. */

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useTrackSearch} from '../../api/moderation';
 import type {Schemas} from '../../api/types';
-import {Chip} from '../../components/Chip';
+import {ChipBar} from '../../components/ChipBar';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SearchField} from '../../components/SearchField';
@@ -42,28 +42,19 @@ export function FindTrackScreen() {
           maxLength={MAX_QUERY_LENGTH}
         />
       </View>
-      <View role="radiogroup" aria-label={t('moderation.search.statusLabel')}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.statuses}>
-          {STATUS_FILTERS.map(filter => (
-            <Chip
-              key={filter}
-              role="radio"
-              isRaised
-              label={
-                filter
-                  ? t(`common.trackStatuses.${filter}`)
-                  : t('moderation.search.anyStatus')
-              }
-              isSelected={filter === status}
-              onPress={() => setStatus(filter)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <ChipBar
+        label={t('moderation.search.statusLabel')}
+        values={STATUS_FILTERS}
+        getLabel={filter =>
+          t(
+            filter
+              ? `common.trackStatuses.${filter}`
+              : 'moderation.search.anyStatus',
+          )
+        }
+        value={status}
+        onChange={setStatus}
+      />
       <QueryList
         query={query}
         getKey={track => track.id}
@@ -80,10 +71,5 @@ export function FindTrackScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg},
-  statuses: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });

@@ -8,10 +8,11 @@ import {
   useMarkNoticesRead,
 } from '../../api/inbox';
 import {Button} from '../../components/Button';
+import {ChipBar} from '../../components/ChipBar';
+import {CATEGORIES} from '../../components/notices/categories';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {showErrorToast} from '../../stores/feedback';
-import {CategoryFilterBar} from './CategoryFilterBar';
 import {InboxList} from './InboxList';
 
 export function InboxScreen() {
@@ -39,7 +40,15 @@ export function InboxScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('notices.inbox.title')} action={markAllButton} />
-      <CategoryFilterBar value={category} onChange={setCategory} />
+      <ChipBar
+        label={t('notices.inbox.filter')}
+        values={[null, ...CATEGORIES]}
+        getLabel={filter =>
+          t(filter ? `notices.categories.${filter}` : 'notices.inbox.all')
+        }
+        value={category}
+        onChange={setCategory}
+      />
       <InboxList
         // A new filter starts at the top of its list.
         key={category}

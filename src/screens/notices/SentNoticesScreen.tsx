@@ -10,7 +10,7 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useBottomPadding} from '../../components/ScrollScreen';
+import {useBottomPadding} from '../../components/useBottomPadding';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import type {StackScreenProps} from '../../navigation/routes';
 import {showErrorToast} from '../../stores/feedback';

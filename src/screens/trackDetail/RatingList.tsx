@@ -27,7 +27,7 @@ export function RatingList({ratingsQuery}: Props) {
     .filter(rating => rating.authorId !== profile.id);
   const canFetchMore = ratingsQuery.hasNextPage && !isOffline;
 
-  function showMore(): void {
+  function showMoreRatings(): void {
     const nextCount =
       Math.min(visibleCount, ratings.length) + RATING_COUNT_INCREMENT;
     setVisibleCount(nextCount);
@@ -47,7 +47,7 @@ export function RatingList({ratingsQuery}: Props) {
           isCompact
           label={t('trackDetail.ratings.showMore')}
           isLoading={ratingsQuery.isFetchingNextPage}
-          onPress={showMore}
+          onPress={showMoreRatings}
         />
       )}
     </>

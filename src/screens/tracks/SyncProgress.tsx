@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {createStyles} from '../../theme';
+import {FractionBar} from '../../components/FractionBar';
+import {spacing} from '../../theme';
 
 interface Props {
   loadedCount: number;
@@ -12,7 +13,6 @@ interface Props {
 
 export function SyncProgress({loadedCount, totalCount}: Props) {
   const {t} = useTranslation();
-  const styles = useStyles();
   return (
     <Card
       accessible
@@ -25,17 +25,11 @@ export function SyncProgress({loadedCount, totalCount}: Props) {
       <AppText variant="chip">
         {t('tracks.sync.progress', {loadedCount, totalCount})}
       </AppText>
-      <View style={styles.bar}>
-        <View
-          style={[styles.fill, {width: `${(100 * loadedCount) / totalCount}%`}]}
-        />
-      </View>
+      <FractionBar fraction={loadedCount / totalCount} />
     </Card>
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const styles = StyleSheet.create({
   card: {gap: spacing.sm, marginBottom: spacing.md, padding: spacing.md},
-  bar: {borderRadius: radii.round, backgroundColor: colors.divider},
-  fill: {height: 6, borderRadius: radii.round, backgroundColor: colors.primary},
-}));
+});

@@ -16,7 +16,7 @@ import {useFilterStore} from '../../stores/filters';
 import {useLocationStore} from '../../stores/location';
 import {useTimeZoneStore} from '../../stores/timeZones';
 
-export interface TrackResults extends FilterResult {
+interface TrackResults extends FilterResult {
   /** Every track, in the order of the results. */
   sortedEntries: CatalogEntry[];
 }

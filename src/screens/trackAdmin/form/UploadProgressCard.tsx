@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {createStyles} from '../../../theme';
+import {FractionBar} from '../../../components/FractionBar';
+import {spacing} from '../../../theme';
 import type {UploadProgress} from './useMediaSave';
 
 interface Props extends UploadProgress {
@@ -13,7 +14,6 @@ interface Props extends UploadProgress {
 
 export function UploadProgressCard({kind, percent, onCancel}: Props) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const isSending = percent < 100;
   const label = t(
     `trackAdmin.media.${kind}.${isSending ? 'uploading' : 'processing'}`,
@@ -31,9 +31,7 @@ export function UploadProgressCard({kind, percent, onCancel}: Props) {
         <AppText variant="secondaryStrong">
           {isSending ? `${label} · ${percent}%` : label}
         </AppText>
-        <View style={styles.bar}>
-          <View style={[styles.fill, {width: `${percent}%`}]} />
-        </View>
+        <FractionBar fraction={percent / 100} />
       </View>
       <Button
         variant="text"
@@ -46,13 +44,7 @@ export function UploadProgressCard({kind, percent, onCancel}: Props) {
   );
 }
 
-const useStyles = createStyles(({colors, radii, spacing}) => ({
+const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   progress: {flex: 1, gap: spacing.sm},
-  bar: {
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colors.divider,
-  },
-  fill: {height: 6, backgroundColor: colors.primary},
-}));
+});

@@ -23,7 +23,7 @@ export type TrackFormState = UseFormReturn<
   ValidTrackValues
 >;
 
-export interface DetailsResult {
+interface DetailsResult {
   /** The version that the server now holds. */
   track: TrackDetail;
   /** Unless this is empty, nothing was saved and the form holds a merge. */

@@ -5,8 +5,8 @@ import {ScrollView} from 'react-native-actions-sheet';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
-import {useBottomPadding} from '../../../components/ScrollScreen';
 import {Sheet} from '../../../components/Sheet';
+import {useBottomPadding} from '../../../components/useBottomPadding';
 import {EMPTY_FILTERS, type TrackFilters} from '../../../domain/trackFilters';
 import {updateFilters, useFilterStore} from '../../../stores/filters';
 import {createStyles} from '../../../theme';

@@ -12,7 +12,7 @@ export const TOGGLE_FILTERS = [
   'isFollowed',
 ] as const;
 
-export interface ActiveFilter {
+interface ActiveFilter {
   label: string;
   /** The change that removes this filter. */
   removal: Partial<TrackFilters>;

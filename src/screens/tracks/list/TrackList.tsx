@@ -8,7 +8,7 @@ import {type ReactNode, useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import {useBottomPadding} from '../../../components/ScrollScreen';
+import {useBottomPadding} from '../../../components/useBottomPadding';
 import type {CatalogEntry} from '../../../domain/catalog';
 import {useCatalogStore} from '../../../stores/catalog';
 import {useLocationStore} from '../../../stores/location';

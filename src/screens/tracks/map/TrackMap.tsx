@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {IconButton} from '../../../components/IconButton';
-import {useBottomPadding} from '../../../components/ScrollScreen';
+import {useBottomPadding} from '../../../components/useBottomPadding';
 import {useDeviceServices} from '../../../contexts/DeviceServices';
 import type {CatalogEntry, TrackSummary} from '../../../domain/catalog';
 import {
@@ -53,7 +53,7 @@ export function TrackMap({entries, banners}: Props) {
       camera.revealPosition(cluster.position);
     } else {
       selectTracks([]);
-      camera.zoomInOn(cluster.tracks);
+      camera.zoomToPositions(cluster.tracks);
     }
   }
 

@@ -60,7 +60,7 @@ export function useMapCamera(entries: CatalogEntry[]) {
   // A filter or a newer fix leaves the map where the rider has moved it.
   useEffect(() => showResults(), [query, location?.label, isComplete]);
 
-  function zoomInOn(positions: Coordinates[]): void {
+  function zoomToPositions(positions: Coordinates[]): void {
     const bounds = getBoundingRegion(positions, MIN_CLUSTER_DELTA);
     mapRef.current?.animateToRegion({
       ...bounds,
@@ -86,7 +86,7 @@ export function useMapCamera(entries: CatalogEntry[]) {
     initialRegion,
     region,
     setRegion,
-    zoomInOn,
+    zoomToPositions,
     revealPosition,
     recenterMap,
   };

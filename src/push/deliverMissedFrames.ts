@@ -13,7 +13,7 @@ interface Options {
  * Delivers every change since the previous call. Socket frames carry no cursor,
  * so this repeats those that the socket has delivered since.
  */
-export async function catchUp({
+export async function deliverMissedFrames({
   http,
   deliverFrames,
   signal,
