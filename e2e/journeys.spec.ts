@@ -1,25 +1,25 @@
 import type {Page} from '@playwright/test';
 
-import {pressButton, submitSignIn} from './authSteps';
-import {createOperator, openCompose} from './noticeSteps';
-import type {Backend} from './support/Backend';
-import {expect, test} from './support/fixtures';
+import {submitSignIn} from './steps/auth';
+import {
+  confirmDialog,
+  getButton,
+  getField,
+  openTab,
+  pressButton,
+} from './steps/controls';
+import {createOperator, openCompose} from './steps/notices';
+import {fillNewTrack, getCard} from './steps/trackAdmin';
+import {applyFilters, searchForTrack} from './steps/trackList';
 import {
   closeTrackSheet,
   getTrackCard,
   getTrackLink,
   getTrackSheet,
   openTrackSheet,
-} from './support/trackSheet';
-import {
-  confirmDialog,
-  fillNewTrack,
-  getButton,
-  getCard,
-  getField,
-  openTab,
-} from './trackAdminSteps';
-import {applyFilters, searchForTrack} from './trackListSteps';
+} from './steps/trackSheet';
+import type {Backend} from './support/Backend';
+import {expect, test} from './support/fixtures';
 
 async function signOut(page: Page) {
   await openTab(page, 'Settings');
