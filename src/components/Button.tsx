@@ -56,30 +56,37 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({colors, radii, shadows, sizes, spacing}) => {
-  const textButton = {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    paddingHorizontal: 0,
-  };
-  return {
-    base: {
-      minHeight: sizes.control,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.sm,
-      borderRadius: radii.control,
-    },
-    compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.md},
-    label: {flexShrink: 1},
-    primary: {backgroundColor: colors.primary},
-    secondary: {backgroundColor: colors.surfaceTint},
-    raised: {backgroundColor: colors.surface, ...shadows.raised},
-    danger: {backgroundColor: colors.error},
-    text: textButton,
-    dangerText: textButton,
-  };
-});
+const useStyles = createStyles(
+  ({colors, isDark, radii, shadows, sizes, spacing}) => {
+    const textButton = {
+      minHeight: sizes.touchTarget,
+      minWidth: sizes.touchTarget,
+      paddingHorizontal: 0,
+    };
+    return {
+      base: {
+        minHeight: sizes.control,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.control,
+      },
+      compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.md},
+      label: {flexShrink: 1},
+      primary: {backgroundColor: colors.primary},
+      secondary: {backgroundColor: colors.surfaceTint},
+      raised: {
+        borderWidth: 1,
+        borderColor: isDark ? colors.divider : colors.surface,
+        backgroundColor: colors.surface,
+        ...shadows.raised,
+      },
+      danger: {backgroundColor: colors.error},
+      text: textButton,
+      dangerText: textButton,
+    };
+  },
+);

@@ -60,7 +60,7 @@ const useStyles = createStyles(theme => ({
     paddingRight: theme.spacing.xs,
     borderRadius: theme.radii.card,
     borderWidth: 1,
-    borderColor: theme.colors.surface,
+    borderColor: theme.isDark ? theme.colors.divider : theme.colors.surface,
     backgroundColor: theme.colors.surface,
     ...theme.shadows.raised,
   },

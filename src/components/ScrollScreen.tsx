@@ -2,7 +2,7 @@ import type {ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {spacing} from '../theme';
+import {createStyles} from '../theme';
 import {Screen} from './Screen';
 import {useBottomPadding} from './useBottomPadding';
 
@@ -16,6 +16,7 @@ interface Props {
 
 /** A screen whose content scrolls and avoids the keyboard. */
 export function ScrollScreen({header, footer, scrollRef, children}: Props) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomStyle = {paddingBottom: useBottomPadding()};
   return (
@@ -37,7 +38,7 @@ export function ScrollScreen({header, footer, scrollRef, children}: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors, spacing}) => ({
   container: {flex: 1},
   content: {
     flexGrow: 1,
@@ -45,5 +46,11 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.xs,
   },
-  footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
-});
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: `${colors.outline}66`,
+  },
+}));

@@ -64,7 +64,8 @@ export function getStatusLabel(
       return {label: formatOpenStatus(status.closesAt, now), tone: 'success'};
     case 'opensLater': {
       const time = formatLocalTime(status.opensAt, now.day);
-      return {label: i18n.t('tracks.status.opens', {time}), tone: 'neutral'};
+      const key = status.opensAt.day === now.day ? 'opensToday' : 'opens';
+      return {label: i18n.t(`tracks.status.${key}`, {time}), tone: 'neutral'};
     }
     case 'closure':
       return {

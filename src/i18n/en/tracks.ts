@@ -27,6 +27,7 @@ export const tracks = {
     openUntilMidnight: 'Open until midnight',
     alwaysOpen: 'Open 24 hours',
     opens: 'Opens {{time}}',
+    opensToday: 'Opens today {{time}}',
     closed: 'Closed',
     closedToday: 'Closed today',
     closedUntil: 'Closed until {{day}}',

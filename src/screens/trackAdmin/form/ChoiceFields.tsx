@@ -6,6 +6,7 @@ import {Chip, ChipGroup} from '../../../components/Chip';
 import {
   SERVICE_ICONS,
   SERVICES,
+  TRACK_TYPE_ICONS,
   TRACK_TYPES,
 } from '../../../components/tracks/trackIcons';
 import {TrackField} from './TrackField';
@@ -22,6 +23,7 @@ export function TypeField() {
             key={type}
             role="radio"
             isRaised
+            icon={TRACK_TYPE_ICONS[type]}
             label={t(`common.trackTypes.${type}`)}
             isSelected={type === field.value}
             onPress={() => field.onChange(type)}
