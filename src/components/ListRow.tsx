@@ -42,6 +42,7 @@ export function ListRow({
           variant="secondary"
           color="textMuted"
           align="right"
+          maxFontSizeMultiplier={1.3}
           numberOfLines={2}
           style={styles.value}>
           {value}

@@ -37,7 +37,12 @@ export function SegmentedControl<Value extends string>({
             disabled={disabled}
             onPress={() => onChange(option.value)}
             style={styles.target}>
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                option.count !== undefined && styles.withBadge,
+                isSelected && styles.selected,
+              ]}>
               {option.icon && (
                 <Icon name={option.icon} size={18} color={color} />
               )}
@@ -79,5 +84,6 @@ const useStyles = createStyles(({colors, radii, sizes, spacing}) => ({
     paddingHorizontal: 10,
     borderRadius: radii.control - 1,
   },
+  withBadge: {paddingHorizontal: spacing.xs / 2},
   selected: {backgroundColor: colors.primary},
 }));

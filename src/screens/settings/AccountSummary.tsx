@@ -21,7 +21,11 @@ export function AccountSummary() {
         <AppText variant="heading" numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="secondary" color="textMuted">
+        <AppText
+          variant="secondary"
+          color="textMuted"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}>
           {email}
         </AppText>
       </View>
