@@ -2,6 +2,7 @@
 import {randomBytes} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 
 import concurrently from 'concurrently';
 import getPort from 'get-port';
@@ -59,6 +60,12 @@ function setServerDefaults() {
   );
 }
 
+async function waitUntilListening(port: string | undefined) {
+  while (!(await fetch(`http://localhost:${port}/status`).catch(() => null))) {
+    await setTimeout(500, undefined, {ref: false});
+  }
+}
+
 function printAddresses() {
   const {env} = process;
   const emails = Object.values(logins.accounts).map(account => account.email);
@@ -80,7 +87,6 @@ async function main() {
   setServerDefaults();
   runPythonModule('prepare');
 
-  printAddresses();
   const {result} = concurrently(
     Object.entries(PROCESSES).map(([name, command]) => ({name, command})),
     {
@@ -89,6 +95,10 @@ async function main() {
       padPrefix: true,
     },
   );
+  // The addresses come last, so that the start-up banners do not hide them.
+  Promise.all(
+    [process.env.METRO_PORT, process.env.PREVIEW_PORT].map(waitUntilListening),
+  ).then(printAddresses);
   await result.catch(() => process.exit(1));
 }
 
