@@ -139,3 +139,12 @@ body > [style*='safe-area-inset-top'] {
   font: inherit;
   font-weight: 500;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The browser's stack removes it,
+ * and FlashList then measures every card as empty and mounts them all.
+ */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
