@@ -35,6 +35,7 @@ export default defineConfig({
   projects: [
     {name: 'app', testDir: 'e2e', testMatch: '*.spec.ts'},
     {name: 'accessibility', ...SCENES},
+    {name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.ts'},
     {name: 'screenshots', ...SCENES, use: {deviceScaleFactor: 2}},
   ],
 });
