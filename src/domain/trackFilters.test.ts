@@ -129,6 +129,21 @@ describe('open today', () => {
 
     expect(result.unknownHoursCount).toBe(1);
   });
+
+  test.each([
+    [0, {firstDay: '2027-01-11', lastDay: '2027-01-11'}],
+    [0, {sentAt: '2027-01-11T08:30:00Z'}],
+    [1, {firstDay: '2027-01-12', lastDay: '2027-01-12'}],
+  ])(
+    'counts %i as unknown for a track without hours and the closure %j',
+    (expected, closure) => {
+      const tracks = {unknown: {closures: [createClosure(closure)]}};
+
+      const result = applyFilters(tracks, {isOpenToday: true});
+
+      expect(result.unknownHoursCount).toBe(expected);
+    },
+  );
 });
 
 describe('open this weekend', () => {

@@ -1,5 +1,6 @@
 import type {Schemas} from '../api/types';
 import type {CatalogEntry} from './catalog';
+import {findUndatedClosure, getClosurePeriods, isClosedOn} from './closures';
 import type {Coordinates} from './coordinates';
 import {getDistanceKm} from './distance';
 import {
@@ -91,6 +92,18 @@ function getDayPartsByZone(
   return partsByZone;
 }
 
+function isClosedByNotice(
+  closures: Schemas['Closure'][],
+  parts: DayPart[],
+  nowMs: number,
+): boolean {
+  const periods = getClosurePeriods(closures);
+  return (
+    findUndatedClosure(closures, nowMs) !== undefined ||
+    (parts.length > 0 && parts.every(({day}) => isClosedOn(periods, day)))
+  );
+}
+
 /** Keeps the tracks that are open on any of the days that `selectDays` picks. */
 function filterByOpening(
   {entries, unknownHoursCount}: FilterResult,
@@ -101,7 +114,16 @@ function filterByOpening(
   const openEntries = entries.filter(({track, closingMinutes}) => {
     const parts = closingMinutes && partsByZone.get(track.timeZone);
     if (!parts) {
-      unknownHoursCount++;
+      if (
+        track.closures.length === 0 ||
+        !isClosedByNotice(
+          track.closures,
+          partsByZone.get(track.timeZone) ?? [],
+          context.nowMs,
+        )
+      ) {
+        unknownHoursCount++;
+      }
       return false;
     }
     // An indexed loop allocates nothing, unlike `some` and `for...of`.
