@@ -1,4 +1,5 @@
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -8,7 +9,9 @@ from tests.support.notices import get_inbox, post_notice, send_notice, withdraw_
 def format_day(offset_days):
     if offset_days is None:
         return None
-    return (datetime.now(UTC).date() + timedelta(days=offset_days)).isoformat()
+    return (
+        datetime.now(ZoneInfo("Europe/Madrid")).date() + timedelta(days=offset_days)
+    ).isoformat()
 
 
 def build_closure_fields(first_offset, last_offset):
