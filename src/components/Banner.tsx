@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import {radii, spacing, type Tone, tones, useTheme} from '../theme';
+import {radii, sizes, spacing, type Tone, tones, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -77,8 +77,8 @@ const styles = StyleSheet.create({
   },
   texts: {flex: 1, paddingVertical: spacing.md},
   action: {
-    minHeight: 44,
-    minWidth: 44,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: '40%',
     alignItems: 'flex-end',
     justifyContent: 'center',
