@@ -10,8 +10,8 @@ const useLinkedTrackId = create<string | null>(() => null);
 
 export function receiveDeepLink(url: string): void {
   const trackId = TRACK_LINK.exec(url)?.[1].toLowerCase();
-  if (isUuid(trackId)) {
-    useLinkedTrackId.setState(trackId ?? null, true);
+  if (trackId && isUuid(trackId)) {
+    useLinkedTrackId.setState(trackId, true);
   }
 }
 
